@@ -1,0 +1,19 @@
+export function convertToRadians(angleDeg: number): number {
+  'worklet';
+  return (angleDeg * Math.PI) / 180;
+}
+
+export function convertToDegrees(angleRad: number): number {
+  'worklet';
+  return (angleRad * 180) / Math.PI;
+}
+
+export function clampValue(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
+
+/** Returns the integers from 0 to count - 1. */
+export function createIndexes(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => index);
+}

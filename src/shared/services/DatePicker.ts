@@ -1,0 +1,6 @@
+export interface DatePickerProps {
+  /** YYYY-MM-DD. */
+  date: string;
+  onDateChange: (date: string) => void;
+  onClose: () => void;
+}

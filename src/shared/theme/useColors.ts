@@ -1,0 +1,9 @@
+import { createContext, use } from 'react';
+
+import { DARK_COLORS, LIGHT_COLORS, type Colors, type ColorScheme } from './colors';
+
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
+export function useColors(): Colors {
+  return use(ColorSchemeContext) === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+}
