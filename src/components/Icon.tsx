@@ -1,0 +1,19 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactNode } from 'react';
+
+import type { ColorName } from '../shared/theme/colors';
+import { useColors } from '../shared/theme/useColors';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the enclosing control or the adjacent text carries the accessibility label. */
+export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
+  const colors = useColors();
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,27 @@
+import { useState, type ReactNode } from 'react';
+
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { Field } from './Field';
+
+interface TextFieldProps extends Omit<AppTextInputProps, 'onFocus' | 'onBlur'> {
+  label: string;
+  error?: string;
+  /** A unit or a button, displayed inside the border after the text. */
+  trailing?: ReactNode;
+}
+
+export function TextField({ label, error, trailing, ...inputProps }: TextFieldProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field label={label} error={error} isFocused={isFocused}>
+      <AppTextInput
+        aria-label={label}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        {...inputProps}
+      />
+      {trailing}
+    </Field>
+  );
+}
