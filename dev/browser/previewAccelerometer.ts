@@ -1,0 +1,3 @@
+import { createFakeAccelerometer } from '../fakes/fakeAccelerometer';
+
+export const previewAccelerometer = createFakeAccelerometer();

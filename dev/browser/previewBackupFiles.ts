@@ -1,0 +1,3 @@
+import { createFakeBackupFiles } from '../fakes/fakeBackupFiles';
+
+export const previewBackupFiles = createFakeBackupFiles();
