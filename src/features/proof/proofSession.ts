@@ -4,6 +4,12 @@ import { idSchema, timestampSchema } from '../../shared/schemas';
 
 /** Clockwise from the chalk mark. */
 export const POSITIONS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+export type Position = (typeof POSITIONS)[number];
+
+/** Returns the angle of position, clockwise from N. */
+export function getBearingDeg(position: Position): number {
+  return (POSITIONS.indexOf(position) * 360) / POSITIONS.length;
+}
 
 export const proofReadingSchema = z.object({
   position: z.enum(POSITIONS),
