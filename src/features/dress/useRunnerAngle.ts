@@ -5,6 +5,9 @@ import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native
 const REVOLUTION_DURATION_MS = 48_000;
 const ACTIVATION_OFFSET = 8;
 
+/** At an angle of 0 the runner's furrows lie parallel to the bed's, which hides the shearing. */
+const INITIAL_ANGLE_RAD = 0.25;
+
 interface RunnerAngleOptions {
   size: number;
   rotationSign: number;
@@ -25,7 +28,7 @@ export function useRunnerAngle({
   isPlaying,
   allowsVerticalScroll,
 }: RunnerAngleOptions): RunnerAngle {
-  const angleRad = useSharedValue(0);
+  const angleRad = useSharedValue(INITIAL_ANGLE_RAD);
   const isDragging = useSharedValue(false);
 
   const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {

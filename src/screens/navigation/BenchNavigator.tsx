@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 
 import { BenchScreen } from '../bench/BenchScreen';
 import { DesignsScreen } from '../bench/DesignsScreen';
+import { MarkOutScreen } from '../bench/MarkOutScreen';
 import type { BenchParamList } from './routes';
-import { useStackOptions } from './stackOptions';
+import { PANEL_HEADER_OPTIONS, useStackOptions } from './stackOptions';
 
 const Stack = createNativeStackNavigator<BenchParamList>();
 
@@ -13,6 +14,11 @@ export function BenchNavigator(): ReactNode {
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Bench" component={BenchScreen} options={{ headerShown: false }} />
       <Stack.Screen name="Designs" component={DesignsScreen} />
+      <Stack.Screen
+        name="MarkOut"
+        component={MarkOutScreen}
+        options={{ ...PANEL_HEADER_OPTIONS, title: 'Mark out' }}
+      />
     </Stack.Navigator>
   );
 }
