@@ -35,5 +35,11 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 120, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  // maxHeight lets the input and its error message fit above the keyboard of a small phone.
+  multiline: {
+    minHeight: 120,
+    maxHeight: 200,
+    paddingVertical: SPACING.md,
+    textAlignVertical: 'top',
+  },
 });

@@ -52,7 +52,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: 14,
-    borderRadius: RADII.pill,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.sheet,
   },
   label: { flexShrink: 1 },
 });

@@ -9,17 +9,29 @@ import { useAnnouncement } from './useAnnouncement';
 interface FieldProps {
   label: string;
   error?: string;
+  /** Displayed below the control while there is no error. */
+  hint?: string;
   isFocused?: boolean;
   /** The control, laid out in a row. It carries its own accessibility label. */
   children: ReactNode;
 }
 
+/** A validation message, announced to screen readers when it appears or changes. */
+export function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
+
+  return (
+    <AppText role="alert" variant="footnote" color="danger">
+      {message}
+    </AppText>
+  );
+}
+
 /** The label, border and error message of a form control. */
-export function Field({ label, error, isFocused = false, children }: FieldProps): ReactNode {
+export function Field({ label, error, hint, isFocused = false, children }: FieldProps): ReactNode {
   const colors = useColors();
   const validBorderColor = isFocused ? colors.text : colors.border;
   const borderColor = error === undefined ? validBorderColor : colors.danger;
-  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -29,9 +41,10 @@ export function Field({ label, error, isFocused = false, children }: FieldProps)
       <View style={[styles.frame, { backgroundColor: colors.surface, borderColor }]}>
         {children}
       </View>
-      {error !== undefined && (
-        <AppText role="alert" variant="footnote" color="danger">
-          {error}
+      {error !== undefined && <FieldError message={error} />}
+      {error === undefined && hint !== undefined && (
+        <AppText variant="footnote" color="textMuted">
+          {hint}
         </AppText>
       )}
     </View>
