@@ -17,7 +17,9 @@ export const logEntrySchema = z.object({
   hoursSinceLast: z.number().min(0).max(MAX_HOURS).nullable(),
   tools: z.array(z.string()),
   proofId: idSchema.nullable(),
-  notes: z.string().max(MAX_NOTES_LENGTH),
+  notes: z
+    .string()
+    .max(MAX_NOTES_LENGTH, `Keep the notes to ${MAX_NOTES_LENGTH} characters or fewer.`),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });

@@ -8,7 +8,7 @@ export const millingSessionSchema = z.object({
   id: idSchema,
   date: calendarDateSchema,
   hours: z.number().positive().max(MAX_HOURS),
-  stoneIds: z.array(idSchema).min(1),
+  stoneIds: z.array(idSchema).min(1, 'Choose at least one stone.'),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });

@@ -2,6 +2,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { LogEntryScreen } from '../log/LogEntryScreen';
+import { MillingHoursScreen } from '../log/MillingHoursScreen';
+import { StoneFormScreen } from '../log/StoneFormScreen';
 import { CalibrationScreen } from '../proof/CalibrationScreen';
 import { ProofDetailScreen } from '../proof/ProofDetailScreen';
 import { AboutScreen } from '../settings/AboutScreen';
@@ -25,6 +28,9 @@ export function RootNavigator(): ReactNode {
           component={TabNavigator}
           options={{ headerShown: false, title: 'Back' }}
         />
+        <Stack.Screen name="LogEntry" component={LogEntryScreen} />
+        <Stack.Screen name="StoneForm" component={StoneFormScreen} />
+        <Stack.Screen name="MillingHours" component={MillingHoursScreen} />
         <Stack.Screen
           name="ProofDetail"
           component={ProofDetailScreen}

@@ -31,10 +31,20 @@ export type TabParamList = {
 /** Tabs, and the screens that cover the tab bar. */
 export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** Edits the entry with entryId, or else starts a new entry with the other values. */
+  /** Opens the entry or unsaved form with entryId, or else a new entry with the other values. */
   LogEntry:
-    | { entryId?: string; designParams?: DesignParams; stoneId?: string; proofId?: string }
+    | {
+        entryId?: string;
+        designParams?: DesignParams;
+        stoneId?: string;
+        proofId?: string;
+        /** Set by StoneForm when it returns to the open form. */
+        createdStoneId?: string;
+      }
     | undefined;
+  /** Edits the stone with stoneId, or else creates a stone. */
+  StoneForm: { stoneId?: string; initialName?: string; isForLogEntry?: boolean } | undefined;
+  MillingHours: { stoneId: string } | undefined;
   ProofDetail: { proofId: string };
   Calibration: undefined;
   Settings: undefined;

@@ -1,0 +1,14 @@
+import { formatLength, type UnitSystem } from '../../shared/units';
+import { getGritProfile } from '../dress/gritProfiles';
+import type { Stone } from './stone';
+
+export const ROLE_LABELS: Record<Stone['role'], string> = { bed: 'Bed', runner: 'Runner' };
+
+/** Returns, for example, "Runner · French burr · 48 in". */
+export function formatStoneDetails(stone: Stone, unitSystem: UnitSystem): string {
+  return [
+    ROLE_LABELS[stone.role],
+    getGritProfile(stone.stoneType).label,
+    formatLength(stone.diameterIn, unitSystem).replace(' ', '\u00A0'),
+  ].join(' · ');
+}

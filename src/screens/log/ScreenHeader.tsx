@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, type ReactNode } from 'react';
+
+interface ScreenHeaderProps {
+  title: string;
+  /** The button at the end of the header. */
+  children: ReactNode;
+}
+
+/** Configures the native stack header of the enclosing screen, and renders nothing in place. */
+export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactNode {
+  const navigation = useNavigation();
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ title, headerRight: () => children });
+  }, [navigation, title, children]);
+
+  return null;
+}
