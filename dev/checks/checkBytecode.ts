@@ -39,7 +39,7 @@ function checkSize(platform: string): void {
   console.log(summary);
 }
 
-exportApp(['--source-maps', '--no-bytecode']);
+exportApp(['--source-maps']);
 PLATFORMS.forEach(checkSources);
 
 // A source map moves debug data out of the bytecode, so the size is measured without one.
