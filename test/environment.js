@@ -6,7 +6,14 @@ const NativeEnvironment = require(require('jest-expo/jest-preset').testEnvironme
 
 const CANVASKIT_PATH = require.resolve('canvaskit-wasm/bin/full/canvaskit');
 
-/** The preset's environment with CanvasKit, so that Skia calls draw real pixels. */
+const SYSTEM_TIME_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** Tests see a copy of process.env, so only code outside their sandbox can change the zone. */
+function setTimeZone(timeZone) {
+  process.env.TZ = timeZone;
+}
+
+/** The preset's environment with setTimeZone, and with CanvasKit so that Skia draws real pixels. */
 module.exports = class SkiaEnvironment extends NativeEnvironment {
   async setup() {
     await super.setup();
@@ -22,5 +29,11 @@ module.exports = class SkiaEnvironment extends NativeEnvironment {
       path.dirname(CANVASKIT_PATH),
     );
     this.global.CanvasKit = await initializeCanvasKit();
+    this.global.setTimeZone = setTimeZone;
+  }
+
+  async teardown() {
+    setTimeZone(SYSTEM_TIME_ZONE);
+    await super.teardown();
   }
 };

@@ -1,5 +1,5 @@
 import type { Control, UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { getCurrentDate } from '../../shared/dates';
 import { formDateSchema } from '../../shared/formDateSchema';

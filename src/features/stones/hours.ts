@@ -41,5 +41,5 @@ export const hoursTextSchema = z.string().transform((text, context) => {
   context.addIssue(
     hours === null ? describeParseError(text) : `Hours must be from 0 to ${MAX_HOURS}.`,
   );
-  return z.NEVER;
+  return null;
 });

@@ -75,14 +75,12 @@ export function createStoneFormSchema(
       return savedStone.diameterIn;
     }
     const diameterIn = parseDiameterIn(text, unitSystem);
-    if (diameterIn !== null) return diameterIn;
-
-    context.addIssue(describeDiameterError(text, unitSystem));
-    return z.NEVER;
+    if (diameterIn === null) context.addIssue(describeDiameterError(text, unitSystem));
+    return diameterIn;
   });
 
   return stoneSchema
     .pick({ name: true, role: true, stoneType: true })
-    .extend({ diameterText: diameterTextSchema })
+    .extend({ diameterText: diameterTextSchema.pipe(stoneSchema.shape.diameterIn) })
     .transform(({ diameterText: diameterIn, ...fields }) => ({ ...fields, diameterIn }));
 }
