@@ -1,80 +1,27 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SCREEN_MARGIN, SPACING } from '../shared/theme/layout';
-import { useColors } from '../shared/theme/useColors';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
-
-interface SheetProps {
-  title: string;
-  children: ReactNode;
-  /** Called by the close button, the scrim, Android's back button and the VoiceOver escape. */
-  onClose: () => void;
-}
+import { SCREEN_MARGIN, SPACING } from '../shared/theme/layout';
+import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
 /** A modal bottom sheet, visible while mounted. It scrolls and stays above the keyboard. */
-export function Sheet({ title, children, onClose }: SheetProps): ReactNode {
-  const colors = useColors();
+export function Sheet({ children, ...frameProps }: SheetFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      <Pressable
-        aria-hidden
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        onPress={onClose}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
+    <SheetFrame {...frameProps}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       >
-        <View
-          style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
-          onAccessibilityEscape={onClose}
-        >
-          <View style={styles.header}>
-            <AppText role="heading" variant="title" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton label="Close" icon="close" color="textMuted" onPress={onClose} />
-          </View>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-          >
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+        {children}
+      </ScrollView>
+    </SheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  sheet: {
-    flexShrink: 1,
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingTop: SPACING.md,
-    paddingLeft: SCREEN_MARGIN,
-    paddingRight: SPACING.sm,
-  },
-  title: { flex: 1 },
   content: { gap: SPACING.lg, paddingTop: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
 });
