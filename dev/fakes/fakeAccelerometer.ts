@@ -1,17 +1,35 @@
 import type { Accelerometer } from '../../src/shared/services/Accelerometer';
+import { SENSOR_SCRIPTS, type SensorScript } from './sensorScripts';
 
-const SAMPLE_INTERVAL_MS = 20;
+export interface FakeAccelerometer extends Accelerometer {
+  /** Takes effect at the next sample. The initial script is flat. */
+  playScript: (script: SensorScript) => void;
+  getListenerCount: () => number;
+}
 
-export type FakeAccelerometer = Accelerometer;
+export function createFakeAccelerometer(sampleRateHz = 50): FakeAccelerometer {
+  const intervalMs = 1000 / sampleRateHz;
+  let currentScript: SensorScript = SENSOR_SCRIPTS.flat;
+  let listenerCount = 0;
 
-export function createFakeAccelerometer(): FakeAccelerometer {
   return {
+    playScript: (script) => {
+      currentScript = script;
+    },
+    getListenerCount: () => listenerCount,
     subscribeToSamples: (listener) => {
-      const timer = setInterval(
-        () => listener({ x: 0, y: 0, z: 1, timestampMs: Date.now() }),
-        SAMPLE_INTERVAL_MS,
-      );
-      return () => clearInterval(timer);
+      let timestampMs = 0;
+      const timer = setInterval(() => {
+        timestampMs += intervalMs;
+        const acceleration = currentScript(timestampMs);
+        if (acceleration) listener({ ...acceleration, timestampMs });
+      }, intervalMs);
+      listenerCount += 1;
+
+      return () => {
+        clearInterval(timer);
+        listenerCount -= 1;
+      };
     },
   };
 }
