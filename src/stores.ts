@@ -4,6 +4,8 @@ import { countInvalidContentRecords } from './bundledContent';
 import { createBenchStore, type BenchStore } from './features/bench/benchStore';
 import { createDesignsStore, type DesignsStore } from './features/bench/designsStore';
 import { createLogStore, type LogStore } from './features/log/logStore';
+import { createActiveProofStore, type ActiveProofStore } from './features/proof/activeProofStore';
+import { createCalibrationStore, type CalibrationStore } from './features/proof/calibrationStore';
 import { createProofStore, type ProofStore } from './features/proof/proofStore';
 import { createSettingsStore, type SettingsStore } from './features/settings/settingsStore';
 import {
@@ -26,6 +28,8 @@ export interface Stores {
   millingSessions: MillingSessionsStore;
   log: LogStore;
   proof: ProofStore;
+  calibration: CalibrationStore;
+  activeProof: ActiveProofStore;
 }
 
 function reportSkippedRecords({ persistence, toasts }: Stores): void {
@@ -47,6 +51,8 @@ export async function loadStores(services: Services): Promise<Stores> {
   const toasts = createToastStore();
   const persistence = createPersistence(services.storage, toasts);
   const dependencies = { persistence, createId: services.createId };
+  const proof = await createProofStore(dependencies);
+  const calibration = await createCalibrationStore(dependencies);
 
   const stores: Stores = {
     persistence,
@@ -57,7 +63,9 @@ export async function loadStores(services: Services): Promise<Stores> {
     stones: await createStonesStore(dependencies),
     millingSessions: await createMillingSessionsStore(dependencies),
     log: await createLogStore(dependencies),
-    proof: await createProofStore(dependencies),
+    proof,
+    calibration,
+    activeProof: await createActiveProofStore(dependencies, proof, calibration),
   };
 
   if (storedVersion === null) await writeSchemaVersion(services.storage);

@@ -1,3 +1,5 @@
+import type { ActiveProof } from '../../src/features/proof/activeProof';
+import type { Calibration } from '../../src/features/proof/calibration';
 import {
   POSITIONS,
   type Position,
@@ -37,4 +39,14 @@ export function buildProofSession(overrides: Partial<ProofSession> = {}): ProofS
     readings: readings.map((reading) => ({ ...reading, at })),
     at,
   };
+}
+
+/** By default the phone has no bias. */
+export function buildCalibration(overrides: Partial<Calibration> = {}): Calibration {
+  return { bias: { pitchDeg: 0, rollDeg: 0 }, at: DEFAULT_TIMESTAMP, ...overrides };
+}
+
+/** By default it matches buildCalibration. */
+export function buildActiveProof(overrides: Partial<ActiveProof> = {}): ActiveProof {
+  return { id: 'active-proof', readings: [], calibratedAt: DEFAULT_TIMESTAMP, ...overrides };
 }

@@ -13,6 +13,7 @@ import type { Settings } from '../../features/settings/settingsStore';
 import { UnitSystemControl } from '../../features/settings/UnitSystemControl';
 import { useStores } from '../../stores';
 import type { RootScreenProps } from '../navigation/routes';
+import { CalibrationSection } from '../proof/CalibrationSection';
 
 const APPEARANCE_OPTIONS: SegmentOption<Settings['appearance']>[] = [
   { value: 'system', label: 'System' },
@@ -40,6 +41,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
             onValueChange={(appearance) => void updateSettings({ appearance })}
           />
         </Section>
+        <CalibrationSection />
         <ListCard>
           <ListRow
             title="About Raddle"
