@@ -12,3 +12,29 @@ export function normalizeSearchText(text: string): string {
     .trim()
     .toLowerCase();
 }
+
+/** Maps "picks" to "pick" and "dresses" to "dress". Words of up to three letters are unchanged. */
+function removePluralSuffix(word: string): string {
+  return word.length > 3 ? word.replace(/(ss)es$|s$/, '$1') : word;
+}
+
+/**
+ * Returns a function that filters records to those whose texts contain every word of a query.
+ * Texts are indexed without spaces, so that "mill bill" and "millbill" match the same records.
+ */
+export function createSearch<T>(
+  records: readonly T[],
+  getTexts: (record: T) => string[],
+): (query: string) => T[] {
+  const index = records.map((record) => ({
+    record,
+    text: getTexts(record).map(normalizeSearchText).join('\n').replaceAll(' ', ''),
+  }));
+
+  return (query) => {
+    const words = normalizeSearchText(query).split(' ').map(removePluralSuffix);
+    return index
+      .filter(({ text }) => words.every((word) => text.includes(word)))
+      .map(({ record }) => record);
+  };
+}
