@@ -1,0 +1,56 @@
+import { DEFAULT_DESIGN_PARAMS, type DesignParams } from '../../../dress/designParams';
+import type { Illustration, PartLabel } from '../illustration';
+import { paintObliqueStone } from '../perspective';
+import { paintBurrFace, paintBurrSide } from './paintBurr';
+import { GRIT_STONE, paintLens, paintStoneTexture, recordTextureTile } from './paintGrit';
+
+/** Draws a whole stone, and its texture under a lens that is labeled lensText. */
+function createGrit(
+  overrides: Partial<DesignParams>,
+  lensText: string,
+  labels: PartLabel[],
+): Illustration {
+  const params = { ...DEFAULT_DESIGN_PARAMS, skirtDepthIn: 0.5, furrowWidthIn: 1.25, ...overrides };
+  const isBuiltOfBlocks = params.stoneType === 'frenchBurr';
+
+  return {
+    labels: [...labels, { text: lensText, x: 276, y: 284, target: { x: 276, y: 238 } }],
+    thumbnailCrop: { x: 104, y: 28, size: 250 },
+    paintSubject: (canvas, isDetailed) => {
+      const tile = recordTextureTile(params);
+      paintObliqueStone(canvas, GRIT_STONE, params, isBuiltOfBlocks ? paintBurrFace : undefined);
+      if (isDetailed) paintStoneTexture(canvas, params, tile);
+      if (isBuiltOfBlocks) paintBurrSide(canvas);
+      paintLens(canvas, params, tile);
+    },
+  };
+}
+
+export const FRENCH_BURR = createGrit({ stoneType: 'frenchBurr' }, 'Sharp-edged pores', [
+  { text: 'Shaped block', x: 62, y: 28, target: { x: 92, y: 84 } },
+  { text: 'Plaster joint', x: 262, y: 32, anchor: 'start', target: { x: 210, y: 70 } },
+  { text: 'Iron hoops', x: 62, y: 276, target: { x: 96, y: 230 } },
+]);
+
+export const PEAK_GRIT = createGrit({ stoneType: 'peakGrit' }, 'Sand and pebbles', [
+  { text: 'Dressed face', x: 62, y: 28, target: { x: 92, y: 84 } },
+  { text: 'Cut in one piece', x: 70, y: 276, target: { x: 96, y: 218 } },
+]);
+
+export const CULLIN = createGrit(
+  { stoneType: 'cullin', harps: 10, furrowsPerHarp: 3 },
+  'Gas holes',
+  [
+    { text: 'Blue-grey lava', x: 66, y: 28, target: { x: 92, y: 84 } },
+    { text: 'Porous throughout', x: 76, y: 276, target: { x: 96, y: 218 } },
+  ],
+);
+
+export const COMPOSITE = createGrit(
+  { stoneType: 'composite', harps: 12, furrowsPerHarp: 2 },
+  'Hard chips in cement',
+  [
+    { text: 'Dressed face', x: 62, y: 28, target: { x: 92, y: 84 } },
+    { text: 'Made, not quarried', x: 76, y: 276, target: { x: 96, y: 218 } },
+  ],
+);
