@@ -1,7 +1,10 @@
+import { atlasContent } from './features/atlas/atlasEntries';
 import { gritProfileContent } from './features/dress/gritProfiles';
+import { sourceContent } from './features/glossary/sources';
+import { termContent } from './features/glossary/terms';
 
 /** Each module validates its JSON once, when it is first imported. */
-const BUNDLED_CONTENT = [gritProfileContent];
+const BUNDLED_CONTENT = [gritProfileContent, atlasContent, termContent, sourceContent];
 
 export function countInvalidContentRecords(): number {
   return BUNDLED_CONTENT.reduce((count, content) => count + content.invalidRecords.length, 0);

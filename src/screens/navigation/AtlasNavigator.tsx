@@ -1,7 +1,20 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { TabHeader } from '../../components/TabHeader';
+import { AtlasEntryScreen, getAtlasEntryOptions } from '../atlas/AtlasEntryScreen';
+import { AtlasScreen } from '../atlas/AtlasScreen';
+import { GlossaryScreen } from '../atlas/GlossaryScreen';
+import type { AtlasParamList } from './routes';
+import { useStackOptions } from './stackOptions';
+
+const Stack = createNativeStackNavigator<AtlasParamList>();
 
 export function AtlasNavigator(): ReactNode {
-  return <TabHeader title="Atlas" />;
+  return (
+    <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Screen name="Atlas" component={AtlasScreen} options={{ headerShown: false }} />
+      <Stack.Screen name="AtlasEntry" component={AtlasEntryScreen} options={getAtlasEntryOptions} />
+      <Stack.Screen name="Glossary" component={GlossaryScreen} />
+    </Stack.Navigator>
+  );
 }

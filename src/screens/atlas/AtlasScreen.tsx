@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+
+import { NoSearchResults } from '../../components/NoSearchResults';
+import { PageContent } from '../../components/PageContent';
+import { ScrollPage } from '../../components/ScrollPage';
+import { SearchBar } from '../../components/SearchBar';
+import { TabHeader } from '../../components/TabHeader';
+import { TextButton } from '../../components/TextButton';
+import { searchAtlasEntries } from '../../features/atlas/atlasEntries';
+import { AtlasList } from '../../features/atlas/AtlasList';
+import type { AtlasScreenProps } from '../navigation/routes';
+
+export function AtlasScreen({ navigation }: AtlasScreenProps<'Atlas'>): ReactNode {
+  const [query, setQuery] = useState('');
+  const entries = searchAtlasEntries(query);
+
+  return (
+    <>
+      <TabHeader title="Atlas">
+        <TextButton label="Glossary" onPress={() => navigation.navigate('Glossary')} />
+      </TabHeader>
+      <SearchBar label="Search dresses, grits and tools" query={query} onQueryChange={setQuery} />
+      <ScrollPage keyboardDismissMode="on-drag">
+        <PageContent>
+          <AtlasList
+            visibleEntries={entries}
+            onEntryPress={(entryId) => navigation.navigate('AtlasEntry', { entryId })}
+          />
+          {entries.length === 0 && (
+            <NoSearchResults
+              title="No entries found"
+              message="Try another name, such as “burr” or “pick”, or look the word up in the Glossary."
+              action={{ label: 'Show all entries', onPress: () => setQuery('') }}
+            />
+          )}
+        </PageContent>
+      </ScrollPage>
+    </>
+  );
+}
