@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListCard } from '../../components/Card';
@@ -7,12 +7,26 @@ import { Section } from '../../components/Section';
 import { atlasContent, CATEGORIES, CATEGORY_TITLES, type AtlasEntry } from './atlasEntries';
 import { AtlasRow } from './AtlasRow';
 
+interface FilteredRowProps extends ComponentProps<typeof AtlasRow> {
+  isVisible: boolean;
+  isFirst: boolean;
+}
+
+function FilteredRow({ entry, isVisible, isFirst, onPress }: FilteredRowProps): ReactNode {
+  return (
+    <View style={!isVisible && styles.hidden}>
+      {!isFirst && <Divider />}
+      <AtlasRow entry={entry} onPress={onPress} />
+    </View>
+  );
+}
+
 interface AtlasListProps {
   visibleEntries: readonly AtlasEntry[];
   onEntryPress: (entryId: string) => void;
 }
 
-/** Lists visibleEntries by category. The other rows are hidden, so that a search reloads no image. */
+/** Lists visibleEntries by category. Other rows are hidden, so that a keystroke mounts no row. */
 export function AtlasList({ visibleEntries, onEntryPress }: AtlasListProps): ReactNode {
   return CATEGORIES.map((category) => {
     const entries = atlasContent.records.filter((entry) => entry.category === category);
@@ -24,10 +38,13 @@ export function AtlasList({ visibleEntries, onEntryPress }: AtlasListProps): Rea
           <ListCard>
             <View>
               {entries.map((entry) => (
-                <View key={entry.id} style={!visibleEntries.includes(entry) && styles.hidden}>
-                  {entry !== firstVisibleEntry && <Divider />}
-                  <AtlasRow entry={entry} onPress={onEntryPress} />
-                </View>
+                <FilteredRow
+                  key={entry.id}
+                  entry={entry}
+                  isVisible={visibleEntries.includes(entry)}
+                  isFirst={entry === firstVisibleEntry}
+                  onPress={onEntryPress}
+                />
               ))}
             </View>
           </ListCard>

@@ -7,7 +7,7 @@ import { useColors } from '../../shared/theme/useColors';
 import { TermDefinition } from './TermDefinition';
 import type { Term } from './terms';
 
-interface TermRowProps {
+export interface TermRowProps {
   term: Term;
   /** Shows the term's initial in the margin, under a rule. */
   isFirstOfLetter: boolean;

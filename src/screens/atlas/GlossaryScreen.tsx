@@ -1,15 +1,22 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 
 import { NoSearchResults } from '../../components/NoSearchResults';
 import { SearchBar } from '../../components/SearchBar';
-import { TermRow } from '../../features/glossary/TermRow';
-import { searchTerms, type Term } from '../../features/glossary/terms';
+import { TermRow, type TermRowProps } from '../../features/glossary/TermRow';
+import { searchTerms } from '../../features/glossary/terms';
+
+function renderRow({ item }: ListRenderItemInfo<TermRowProps>): ReactElement {
+  return <TermRow {...item} />;
+}
 
 export function GlossaryScreen(): ReactNode {
-  const listRef = useRef<FlatList<Term>>(null);
+  const listRef = useRef<FlatList<TermRowProps>>(null);
   const [query, setQuery] = useState('');
-  const terms = searchTerms(query);
+  const rows = searchTerms(query).map((term, index, terms) => ({
+    term,
+    isFirstOfLetter: terms[index - 1]?.name[0] !== term.name[0],
+  }));
 
   function changeQuery(newQuery: string): void {
     setQuery(newQuery);
@@ -21,14 +28,16 @@ export function GlossaryScreen(): ReactNode {
       <SearchBar label="Search the Glossary" query={query} onQueryChange={changeQuery} />
       <FlatList
         ref={listRef}
-        data={terms}
-        initialNumToRender={7}
+        data={rows}
+        // Index keys let a keystroke update the mounted rows instead of replacing them.
+        keyExtractor={(_, index) => String(index)}
+        strictMode
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
         windowSize={3}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        renderItem={({ item: term, index }: ListRenderItemInfo<Term>) => (
-          <TermRow term={term} isFirstOfLetter={terms[index - 1]?.name[0] !== term.name[0]} />
-        )}
+        renderItem={renderRow}
         ListEmptyComponent={
           <NoSearchResults
             title="No terms found"
