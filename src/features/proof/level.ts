@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Accelerometer, AccelerometerSample } from '../../shared/services/Accelerometer';
+import type { Accelerometer } from '../../shared/services/Accelerometer';
 import type { Haptics } from '../../shared/services/Services';
 import {
   createEmptyLevelState,
