@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -11,13 +11,14 @@ import { Icon } from './Icon';
 const DELETE_THRESHOLD = 110;
 
 interface SwipeToDeleteProps {
-  /** The row. It must offer screen readers a delete action of its own. */
-  children: ReactNode;
+  /** The row must ignore presses while isSwiping, and offer screen readers a delete action. */
+  renderRow: (isSwiping: boolean) => ReactNode;
   onDelete: () => void;
 }
 
-export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): ReactNode {
+export function SwipeToDelete({ renderRow, onDelete }: SwipeToDeleteProps): ReactNode {
   const colors = useColors();
+  const [isSwiping, setIsSwiping] = useState(false);
 
   return (
     <Swipeable
@@ -32,9 +33,11 @@ export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): React
           </AppText>
         </View>
       )}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={onDelete}
     >
-      {children}
+      {renderRow(isSwiping)}
     </Swipeable>
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../renderApp';
 import { enterText, openTab, pressButton } from '../userActions';
@@ -35,4 +35,21 @@ export async function deleteRow(name) {
   await fireEvent(await screen.findByRole('button', { name }), 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   });
+}
+
+/** Presses Save twice before the form has closed. */
+export async function pressSaveTwice() {
+  const { onClick } = screen.getByRole('button', { name: 'Save' }).props;
+  await act(async () => {
+    onClick({});
+    onClick({});
+  });
+}
+
+/** Presses the back button of the native header of the top screen. */
+export async function pressBack() {
+  const nativeScreens = screen.container.queryAll(
+    ({ props }) => 'onHeaderBackButtonClicked' in props,
+  );
+  await fireEvent(nativeScreens.at(-1), 'headerBackButtonClicked');
 }

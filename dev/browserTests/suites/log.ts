@@ -57,6 +57,28 @@ const browserTests: BrowserTest[] = [
     },
   },
   {
+    name: 'log: a short swipe does not open the entry',
+    storedValues,
+    runTest: async (page) => {
+      await swipeEntry(page, 50);
+
+      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      assert.equal(await page.getByText('Edit dressing').count(), 0);
+    },
+  },
+  {
+    name: 'log: a tap after a short swipe opens the entry',
+    storedValues,
+    runTest: async (page) => {
+      await swipeEntry(page, 50);
+      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+
+      await pressButton(page, /^Wheat runner,/);
+
+      assert.equal(await page.getByRole('textbox', { name: 'Stone' }).inputValue(), 'Wheat runner');
+    },
+  },
+  {
     name: 'log: Undo restores a swiped entry',
     storedValues,
     runTest: async (page) => {

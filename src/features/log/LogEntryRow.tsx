@@ -40,19 +40,22 @@ export function LogEntryRow({
   }
 
   return (
-    <SwipeToDelete onDelete={onDelete}>
-      <RecordRow
-        image={<StoneImage params={entry.params} stoneType={stoneType} size={ROW_IMAGE_SIZE} />}
-        title={isStoneNameHidden ? kind : entry.stoneName}
-        detailLines={detailLines}
-        badge={<ProofStatus proof={proof} />}
-        badgeLabel={describeProofStatus(proof)}
-        accessibilityActions={[DELETE_ACTION]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (nativeEvent.actionName === DELETE_ACTION.name) onDelete();
-        }}
-        onPress={onPress}
-      />
-    </SwipeToDelete>
+    <SwipeToDelete
+      renderRow={(isSwiping) => (
+        <RecordRow
+          image={<StoneImage params={entry.params} stoneType={stoneType} size={ROW_IMAGE_SIZE} />}
+          title={isStoneNameHidden ? kind : entry.stoneName}
+          detailLines={detailLines}
+          badge={<ProofStatus proof={proof} />}
+          badgeLabel={describeProofStatus(proof)}
+          accessibilityActions={[DELETE_ACTION]}
+          onAccessibilityAction={({ nativeEvent }) => {
+            if (nativeEvent.actionName === DELETE_ACTION.name) onDelete();
+          }}
+          onPress={isSwiping ? undefined : onPress}
+        />
+      )}
+      onDelete={onDelete}
+    />
   );
 }

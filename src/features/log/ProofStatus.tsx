@@ -7,7 +7,7 @@ import { PROOF_BADGES, ProofBadge } from '../proof/ProofBadge';
 import type { ProofSession } from '../proof/proofSession';
 
 const NO_PROOF_LABEL = 'No proof';
-const UNCALIBRATED_LABEL = 'Uncalibrated';
+const UNCALIBRATED_LABEL = 'Not calibrated';
 
 /** Returns the text of ProofStatus, for the accessibility label of the enclosing row. */
 export function describeProofStatus(proof: ProofSession | undefined): string {
@@ -32,5 +32,5 @@ export function ProofStatus({ proof }: { proof: ProofSession | undefined }): Rea
 }
 
 const styles = StyleSheet.create({
-  status: { alignItems: 'center', gap: 2 },
+  status: { alignItems: 'flex-end', gap: 2 },
 });

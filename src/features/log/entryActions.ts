@@ -1,6 +1,7 @@
 import { createTimestamp } from '../../shared/dates';
 import type { SaveResult } from '../../shared/persistence/storageWriter';
 import type { ToastStore } from '../../shared/toastStore';
+import type { Stone } from '../stones/stone';
 import type { StonesStore } from '../stones/stonesStore';
 import type { LogEntry } from './logEntry';
 import { convertEntryToFormValues, type LogFormOutput } from './logForm';
@@ -12,10 +13,8 @@ interface EntryStores {
   toasts: ToastStore;
 }
 
-function clearDanglingStoneId({ stones }: EntryStores, entry: LogEntry): LogEntry {
-  const isDangling =
-    entry.stoneId !== null && !stones.getState().records.some(({ id }) => id === entry.stoneId);
-  return isDangling ? { ...entry, stoneId: null, updatedAt: createTimestamp() } : entry;
+function findStone({ stones }: EntryStores, stoneId: string | null): Stone | undefined {
+  return stones.getState().records.find(({ id }) => id === stoneId);
 }
 
 /** Creates or updates the entry with entryId. Its unsaved form is kept until the entry is stored. */
@@ -25,15 +24,27 @@ export async function saveEntry(
   fields: LogFormOutput,
 ): Promise<SaveResult> {
   const { records, upsertRecord, upsertUnsavedForm, removeUnsavedForm } = stores.log.getState();
+  const previousEntry = records.find(({ id }) => id === entryId);
+  const stone = findStone(stores, fields.stoneId);
   const updatedAt = createTimestamp();
-  const createdAt = records.find(({ id }) => id === entryId)?.createdAt ?? updatedAt;
-  const entry = clearDanglingStoneId(stores, { ...fields, id: entryId, createdAt, updatedAt });
+  const entry = {
+    ...fields,
+    id: entryId,
+    stoneId: stone?.id ?? null,
+    stoneName: stone?.name ?? fields.stoneName,
+    createdAt: previousEntry?.createdAt ?? updatedAt,
+    updatedAt,
+  };
 
   const result = await upsertRecord(entry);
   if (result === 'saved') await removeUnsavedForm(entryId);
   if (result === 'writeFailed') {
-    const values = convertEntryToFormValues(entry);
-    upsertUnsavedForm({ entryId, values, submittedAt: entry.updatedAt });
+    upsertUnsavedForm({
+      entryId,
+      values: convertEntryToFormValues(entry),
+      initialProofId: previousEntry?.proofId ?? null,
+      submittedAt: updatedAt,
+    });
   }
   return result;
 }
@@ -41,7 +52,11 @@ export async function saveEntry(
 async function restoreEntry(stores: EntryStores, entry: LogEntry): Promise<void> {
   const { records, upsertRecord } = stores.log.getState();
   if (records.some(({ id }) => id === entry.id)) return;
-  await upsertRecord(clearDanglingStoneId(stores, entry));
+
+  const isStoneDeleted = entry.stoneId !== null && !findStone(stores, entry.stoneId);
+  await upsertRecord(
+    isStoneDeleted ? { ...entry, stoneId: null, updatedAt: createTimestamp() } : entry,
+  );
 }
 
 /** Deletes the entry with entryId and offers an undo. Does nothing if there is no such entry. */

@@ -28,7 +28,7 @@ function StonesField({ control, stones }: StonesFieldProps): ReactNode {
     <ScrollTarget ref={ref}>
       <Section
         title="Stones that ran"
-        footer="Choose both stones of a pair. The hours count in full for each."
+        footer="Choose both stones of a pair. Each gets the full hours."
       >
         <ChipGroup>
           {sortStonesByName(stones).map(({ id, name, role }) => (

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../shared/theme/layout';
 
 interface ScreenHeaderProps {
   title: string;
@@ -12,8 +15,15 @@ export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactNode 
   const navigation = useNavigation();
 
   useLayoutEffect(() => {
-    navigation.setOptions({ title, headerRight: () => children });
+    navigation.setOptions({
+      title,
+      headerRight: () => <View style={styles.button}>{children}</View>,
+    });
   }, [navigation, title, children]);
 
   return null;
 }
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: SPACING.sm },
+});

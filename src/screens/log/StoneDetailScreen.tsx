@@ -11,6 +11,7 @@ import { WearCard } from '../../features/log/WearCard';
 import { deleteMillingSession } from '../../features/stones/millingSessionActions';
 import { MillingSessionList } from '../../features/stones/MillingSessionList';
 import { SCREEN_MARGIN, SPACING } from '../../shared/theme/layout';
+import { ColorSchemeContext } from '../../shared/theme/useColors';
 import { useStores } from '../../stores';
 import type { LogScreenProps } from '../navigation/routes';
 import { PanelStatusBar } from '../PanelStatusBar';
@@ -64,7 +65,9 @@ export function StoneDetailScreen({ navigation, route }: LogScreenProps<'StoneDe
     <>
       <PanelStatusBar />
       <ScreenHeader title="">
-        <TextButton label="Edit" onPress={() => navigation.navigate('StoneForm', { stoneId })} />
+        <ColorSchemeContext value="dark">
+          <TextButton label="Edit" onPress={() => navigation.navigate('StoneForm', { stoneId })} />
+        </ColorSchemeContext>
       </ScreenHeader>
       <FlatList
         data={entries}

@@ -6,8 +6,9 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ListCardCell } from '../../components/ListCardCell';
+import { DEFAULT_DESIGN_PARAMS } from '../../features/dress/designParams';
+import { StoneFace } from '../../features/dress/StoneFace';
 import { StoneRow } from '../../features/log/StoneRow';
-import { StoneImage } from '../../features/stones/StoneImage';
 import { sortStonesByName } from '../../features/stones/stoneNames';
 import { SCREEN_MARGIN, SPACING } from '../../shared/theme/layout';
 import { useStores } from '../../stores';
@@ -48,7 +49,13 @@ export function StonesScreen({ navigation }: LogScreenProps<'Stones'>): ReactNod
         }
         ListEmptyComponent={
           <EmptyState
-            illustration={<StoneImage params={null} stoneType="peakGrit" size={168} />}
+            illustration={
+              <StoneFace
+                params={{ ...DEFAULT_DESIGN_PARAMS, stoneType: 'peakGrit' }}
+                size={168}
+                description="A millstone of Peak grit"
+              />
+            }
             title="No stones yet"
             message="Add your stones, and Raddle will count their hours and say when each is due."
             action={{ label: 'Add stone', onPress: openNewStone }}

@@ -4,7 +4,7 @@ import {
   type LogFormValues,
 } from '../../features/log/logForm';
 import { buildStoneHistory, countHoursUntil } from '../../features/log/stoneHistory';
-import { filterResumableForms } from '../../features/log/unsavedForm';
+import { filterResumableForms, getResumedValues } from '../../features/log/unsavedForm';
 import { formatHoursInput } from '../../features/stones/hours';
 import type { Stores } from '../../stores';
 import type { RootParamList } from '../navigation/routes';
@@ -16,6 +16,8 @@ export interface EntryFormSetup {
   /** True if initialValues come from an unsaved form. */
   isResumed: boolean;
   initialValues: LogFormValues;
+  /** The proofId of the stored entry. */
+  initialProofId: string | null;
   /** Returns the hours to prefill, which are always null for an existing entry. */
   countHours: (stoneId: string, date: string) => number | null;
 }
@@ -36,7 +38,10 @@ export function createEntryFormSetup(
     return entry ? null : countHoursUntil(buildStoneHistory(stoneId, entries, sessions), date);
   }
 
-  function createPrefilledValues(): LogFormValues {
+  function createInitialValues(): LogFormValues {
+    if (unsavedForm) return getResumedValues(unsavedForm, entry);
+    if (entry) return convertEntryToFormValues(entry);
+
     const values = createLogFormValues();
     const stone = stores.stones.getState().records.find(({ id }) => id === routeParams.stoneId);
     return {
@@ -55,8 +60,8 @@ export function createEntryFormSetup(
     entryId,
     isNew: entry === undefined,
     isResumed: unsavedForm !== undefined,
-    initialValues:
-      unsavedForm?.values ?? (entry ? convertEntryToFormValues(entry) : createPrefilledValues()),
+    initialValues: createInitialValues(),
+    initialProofId: entry?.proofId ?? null,
     countHours,
   };
 }

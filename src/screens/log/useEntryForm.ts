@@ -7,10 +7,11 @@ import { useStores } from '../../stores';
 import type { EntryFormSetup } from './createEntryFormSetup';
 
 /** Creates the entry form, and copies each change to the log store's unsaved forms. */
-export function useEntryForm({ entryId, isResumed, initialValues }: EntryFormSetup): {
+export function useEntryForm(setup: EntryFormSetup): {
   form: LogForm;
   hasChanges: boolean;
 } {
+  const { entryId, isResumed, initialValues, initialProofId } = setup;
   const { log } = useStores();
   const form = useForm({ resolver: zodResolver(logFormSchema), defaultValues: initialValues });
   const { control, subscribe } = form;
@@ -22,13 +23,13 @@ export function useEntryForm({ entryId, isResumed, initialValues }: EntryFormSet
       formState: { values: true, isDirty: true },
       callback: (state) => {
         if (isResumed || state.isDirty) {
-          upsertUnsavedForm({ entryId, values: state.values, submittedAt: null });
+          upsertUnsavedForm({ entryId, values: state.values, initialProofId, submittedAt: null });
         } else {
           void removeUnsavedForm(entryId);
         }
       },
     });
-  }, [entryId, isResumed, log, subscribe]);
+  }, [entryId, initialProofId, isResumed, log, subscribe]);
 
   return { form, hasChanges: isResumed || isDirty };
 }

@@ -3,21 +3,27 @@ import { useController } from 'react-hook-form';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { ListCard } from '../../../components/Card';
 import { Columns } from '../../../components/Columns';
+import { Icon } from '../../../components/Icon';
 import { IconDisc } from '../../../components/IconDisc';
 import { ListRow } from '../../../components/ListRow';
-import { Section } from '../../../components/Section';
-import { Sheet } from '../../../components/Sheet';
+import { ListSheet } from '../../../components/ListSheet';
 import { compareIsoDescending, formatDisplayDateTime } from '../../../shared/dates';
 import type { ProofSession } from '../../proof/proofSession';
+import { formatAngle } from '../../proof/tilt';
 import type { LogFormControl } from '../logForm';
 import { describeProofStatus, ProofStatus } from '../ProofStatus';
 import { ROW_IMAGE_SIZE } from '../RecordRow';
 import { useSheet } from './useSheet';
 
-function ProofRow({ proof, onPress }: { proof: ProofSession; onPress: () => void }): ReactNode {
-  const title = `Maximum tilt ${proof.maxTiltDeg.toFixed(2)}°`;
+interface ProofRowProps {
+  proof: ProofSession;
+  hasChevron?: boolean;
+  onPress: () => void;
+}
+
+function ProofRow({ proof, hasChevron = false, onPress }: ProofRowProps): ReactNode {
+  const title = `Maximum tilt ${formatAngle(proof.maxTiltDeg)}`;
   const subtitle = formatDisplayDateTime(proof.at);
 
   return (
@@ -26,7 +32,12 @@ function ProofRow({ proof, onPress }: { proof: ProofSession; onPress: () => void
       titleVariant="body"
       subtitle={subtitle}
       accessibilityLabel={`${title}, ${subtitle}, ${describeProofStatus(proof)}`}
-      trailing={<ProofStatus proof={proof} />}
+      trailing={
+        <>
+          <ProofStatus proof={proof} />
+          {hasChevron && <Icon name="chevron-right" color="textMuted" />}
+        </>
+      }
       onPress={onPress}
     />
   );
@@ -54,7 +65,7 @@ export function ProofField({ control, proofs, onOpenPress }: ProofFieldProps): R
   return (
     <>
       {attachedProof ? (
-        <ProofRow proof={attachedProof} onPress={openSheet} />
+        <ProofRow proof={attachedProof} hasChevron onPress={openSheet} />
       ) : (
         <ListRow
           title="Add a proof"
@@ -64,7 +75,12 @@ export function ProofField({ control, proofs, onOpenPress }: ProofFieldProps): R
         />
       )}
       {isSheetOpen && (
-        <Sheet title="Proof" onClose={closeSheet}>
+        <ListSheet
+          title="Proof"
+          items={otherProofs}
+          renderRow={(proof) => <ProofRow proof={proof} onPress={() => changeProof(proof.id)} />}
+          onClose={closeSheet}
+        >
           {proofs.length === 0 && (
             <AppText color="textMuted">
               No proofs yet. Save this dressing, then take eight readings in the Proof tab and
@@ -85,15 +101,11 @@ export function ProofField({ control, proofs, onOpenPress }: ProofFieldProps): R
             </Columns>
           )}
           {otherProofs.length > 0 && (
-            <Section title={attachedProof ? 'Replace it with' : 'Choose a proof of this stone'}>
-              <ListCard>
-                {otherProofs.map((proof) => (
-                  <ProofRow key={proof.id} proof={proof} onPress={() => changeProof(proof.id)} />
-                ))}
-              </ListCard>
-            </Section>
+            <AppText role="heading" variant="footnoteStrong" color="textMuted">
+              {attachedProof ? 'Replace it with' : 'Choose a proof of this stone'}
+            </AppText>
           )}
-        </Sheet>
+        </ListSheet>
       )}
     </>
   );
