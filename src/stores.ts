@@ -3,10 +3,12 @@ import { createContext, use } from 'react';
 import { countInvalidContentRecords } from './bundledContent';
 import { createBenchStore, type BenchStore } from './features/bench/benchStore';
 import { createDesignsStore, type DesignsStore } from './features/bench/designsStore';
+import { createReadingStore, type ReadingStore } from './features/handbook/readingStore';
 import { createLogStore, type LogStore } from './features/log/logStore';
 import { createActiveProofStore, type ActiveProofStore } from './features/proof/activeProofStore';
 import { createCalibrationStore, type CalibrationStore } from './features/proof/calibrationStore';
 import { createProofStore, type ProofStore } from './features/proof/proofStore';
+import { createQuizStore, type QuizStore } from './features/quiz/quizStore';
 import { createSettingsStore, type SettingsStore } from './features/settings/settingsStore';
 import {
   createMillingSessionsStore,
@@ -30,6 +32,8 @@ export interface Stores {
   proof: ProofStore;
   calibration: CalibrationStore;
   activeProof: ActiveProofStore;
+  quiz: QuizStore;
+  reading: ReadingStore;
 }
 
 function reportSkippedRecords({ persistence, toasts }: Stores): void {
@@ -66,6 +70,8 @@ export async function loadStores(services: Services): Promise<Stores> {
     proof,
     calibration,
     activeProof: await createActiveProofStore(dependencies, proof, calibration),
+    quiz: await createQuizStore(dependencies),
+    reading: await createReadingStore(dependencies),
   };
 
   if (storedVersion === null) await writeSchemaVersion(services.storage);

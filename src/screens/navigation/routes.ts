@@ -13,6 +13,8 @@ export type AtlasParamList = {
   Atlas: undefined;
   AtlasEntry: { entryId: string };
   Glossary: undefined;
+  Handbook: undefined;
+  Chapter: { chapterId: string };
 };
 
 export type LogParamList = {
@@ -21,11 +23,19 @@ export type LogParamList = {
   StoneDetail: { stoneId: string };
 };
 
+export type TestParamList = {
+  Test: undefined;
+  Question: undefined;
+  TestResult: { attemptId: string };
+  AtlasEntry: AtlasParamList['AtlasEntry'];
+};
+
 export type TabParamList = {
   BenchTab: NavigatorScreenParams<BenchParamList> | undefined;
   AtlasTab: NavigatorScreenParams<AtlasParamList> | undefined;
   ProofTab: undefined;
   LogTab: NavigatorScreenParams<LogParamList> | undefined;
+  TestTab: NavigatorScreenParams<TestParamList> | undefined;
 };
 
 /** Tabs, and the screens that cover the tab bar. */
@@ -68,5 +78,10 @@ export type AtlasScreenProps<Name extends keyof AtlasParamList> = CompositeScree
 
 export type LogScreenProps<Name extends keyof LogParamList> = CompositeScreenProps<
   NativeStackScreenProps<LogParamList, Name>,
+  RootScreenProps<'Tabs'>
+>;
+
+export type TestScreenProps<Name extends keyof TestParamList> = CompositeScreenProps<
+  NativeStackScreenProps<TestParamList, Name>,
   RootScreenProps<'Tabs'>
 >;
