@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createManyLogEntries } from '../../dev/sampleData/manyLogEntries';
-import { buildLogEntry } from '../builders/logEntries';
+import { convertEntryToFormValues } from '../../src/features/log/logForm';
+import { buildLogEntries, buildLogEntry } from '../builders/logEntries';
 import { buildProofSession, buildReadings } from '../builders/proofs';
 import { advanceTime, createProofValues, installFakeTimers, openProof } from '../flows/proof';
 import { restartApp } from '../renderApp';
@@ -17,6 +17,49 @@ async function openSavedProof() {
   await pressButton('Saved proofs');
   await pressButton(/^Level, Pass/);
 }
+
+test('a new Log entry is saved with the proof', async () => {
+  const { storage } = await openSummary();
+
+  await pressButton('Attach to a Log entry');
+  await pressButton('New Log entry');
+  await enterText('Stone', 'Wheat bed');
+  await pressButton('Save');
+  await advanceTime();
+
+  expect(storage.readJson('logEntries')).toMatchObject([{ proofId: 'active-proof' }]);
+});
+
+test('saving an earlier unsaved edit of the entry keeps the attachment', async () => {
+  const entry = buildLogEntry();
+  const values = { ...convertEntryToFormValues(entry), notes: 'Unsaved note' };
+  const { storage } = await openSummary({
+    logEntries: [entry],
+    unsavedLogForm: [{ entryId: entry.id, values, submittedAt: null }],
+  });
+  await pressButton('Attach to a Log entry');
+  await pressButton(/^Wheat runner/);
+
+  await pressButton(/^Wheat runner/);
+  await pressButton('Save');
+  await advanceTime();
+
+  expect(storage.readJson('logEntries')).toMatchObject([
+    { notes: 'Unsaved note', proofId: 'active-proof' },
+  ]);
+});
+
+test('a proof opened from the entry form is read-only', async () => {
+  await openSummary();
+  await pressButton('Attach to a Log entry');
+  await pressButton('New Log entry');
+
+  await pressButton(/^Maximum tilt/);
+  await pressButton('Open proof');
+
+  expect(screen.getByRole('heading', { name: 'Level' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Attach|Delete/ })).not.toBeOnTheScreen();
+});
 
 test('attaching sets the proof and the update time of the entry', async () => {
   jest.setSystemTime(new Date('2026-05-04T12:00:00Z'));
@@ -50,7 +93,7 @@ test.each([
 );
 
 test('the picker opens with only the first rows of 2,000 entries', async () => {
-  await openSummary({ logEntries: createManyLogEntries(2000) });
+  await openSummary({ logEntries: buildLogEntries(2000) });
 
   await pressButton('Attach to a Log entry');
 
@@ -59,7 +102,7 @@ test('the picker opens with only the first rows of 2,000 entries', async () => {
 
 test('a search finds the oldest of 2,000 entries, whatever its case and spacing', async () => {
   const oldestEntry = buildLogEntry({ stoneName: 'Wheat bed', date: '1975-06-01' });
-  await openSummary({ logEntries: [oldestEntry, ...createManyLogEntries(1999)] });
+  await openSummary({ logEntries: [oldestEntry, ...buildLogEntries(1999)] });
   await pressButton('Attach to a Log entry');
 
   await enterText('Search by stone or year', ' 1975  WHEAT');

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createAcceleration } from '../../dev/fakes/sensorScripts';
 import { buildCalibration, buildReadings } from '../builders/proofs';
+import { renderLog } from '../flows/log';
 import {
   advanceTime,
   completeCalibration,
@@ -112,4 +113,42 @@ test('declining to restart the readings stays on the proof', async () => {
   await pressButton('Calibrate');
 
   expect(screen.getByText('3 of 8 taken')).toBeOnTheScreen();
+});
+
+describe('in Settings', () => {
+  async function openSettings(storedValues) {
+    const services = await renderLog(storedValues);
+    await pressButton('Settings');
+    return services;
+  }
+
+  test('calibrating shows its date', async () => {
+    jest.setSystemTime(new Date(2026, 4, 4, 12));
+    await openSettings({});
+
+    await pressButton('Calibrate the level, Not calibrated');
+    await completeCalibration();
+
+    expect(screen.getByText('Calibrated on 4 May 2026')).toBeOnTheScreen();
+  });
+
+  test.each([
+    { name: 'a confirmed reset removes', isConfirmed: true, expected: null },
+    { name: 'a canceled reset keeps', isConfirmed: false, expected: buildCalibration() },
+  ])('$name the calibration', async ({ isConfirmed, expected }) => {
+    const { confirmAction, storage } = await openSettings({ calibration: buildCalibration() });
+    confirmAction.mockResolvedValue(isConfirmed);
+
+    await pressButton('Reset calibration');
+
+    expect(storage.readJson('calibration')).toEqual(expected);
+  });
+
+  test('a reset during a proof warns that its readings will be cleared', async () => {
+    const { confirmAction } = await openSettings(partialProof);
+
+    await pressButton('Reset calibration');
+
+    expect(confirmAction.mock.lastCall[0].message).toContain('The 3 readings');
+  });
 });

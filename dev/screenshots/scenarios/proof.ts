@@ -42,6 +42,18 @@ const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'proof-settings',
+    storedValues: { calibration: buildCalibration() },
+    runSteps: async (page, captureState) => {
+      await openTab(page, 'Log');
+      await pressButton(page, 'Settings');
+      await captureState('calibrated');
+      page.once('dialog', (dialog) => void dialog.accept());
+      await pressButton(page, 'Reset calibration');
+      await captureState('uncalibrated');
+    },
+  },
+  {
     name: 'proof-level',
     storedValues: {
       calibration: buildCalibration(),

@@ -8,7 +8,7 @@ import {
 } from '../../../test/builders/proofs';
 import { enterText, openTab, pressButton } from '../../automation/pageActions';
 import { LONG_NAME } from '../../sampleData/longText';
-import { createManyLogEntries } from '../../sampleData/manyLogEntries';
+import { SAMPLE_ENTRIES } from '../../sampleData/sampleEntries';
 import {
   LEANING_PROOF,
   LEVEL_PROOF,
@@ -53,7 +53,7 @@ const scenarios: Scenario[] = [
       ...createStoredValues(LEANING_PROOF),
       logEntries: [
         buildLogEntry({ stoneName: LONG_NAME, date: '2026-11-10', proofId: LEVEL_PROOF.id }),
-        ...createManyLogEntries(2000),
+        ...SAMPLE_ENTRIES,
       ],
     },
     runSteps: async (page, captureState) => {
@@ -63,8 +63,12 @@ const scenarios: Scenario[] = [
       await enterText(page, 'Search by stone or year', 'oats');
       await captureState('no-results');
       await pressButton(page, 'Clear search');
+      page.once('dialog', (dialog) => void dialog.accept());
       await pressButton(page, /^Wheat runner/);
-      await page.getByRole('button', { name: /^Wheat runner/ }).scrollIntoViewIfNeeded();
+      await page
+        .getByRole('button', { name: /^Wheat runner/ })
+        .last()
+        .scrollIntoViewIfNeeded();
       await captureState('attached');
     },
   },

@@ -38,6 +38,7 @@ export function CalibrationResult({ measurement, onDonePress }: CalibrationResul
             From now on the phone’s own tilt is taken off every reading, which leaves the tilt of
             the stone.
           </AppText>
+          <Notice message={RECALIBRATION_ADVICE} />
           <FactTable
             facts={[
               {
@@ -47,7 +48,6 @@ export function CalibrationResult({ measurement, onDonePress }: CalibrationResul
               { label: 'Slope of this spot', value: formatAngle(measurement.surfaceTiltDeg) },
             ]}
           />
-          <Notice message={RECALIBRATION_ADVICE} />
         </PageContent>
       </ScrollPage>
       <PinnedFooter>

@@ -7,14 +7,14 @@ import { SCREEN_MARGIN, SPACING, useIsLargeText } from '../../shared/theme/layou
 import type { Level } from './level';
 import { STATUS_DISPLAYS } from './levelText';
 import { formatAngle } from './tilt';
-import { useIsShortWindow } from './useFaceSize';
+import { useIsCompactLayout } from './useFaceSize';
 import { useStatusAnnouncement } from './useStatusAnnouncement';
 
 const STACKED_HEIGHT = 112;
 const INLINE_HEIGHT = 56;
 
 export function useReadoutHeight(): number {
-  return useIsShortWindow() ? INLINE_HEIGHT : STACKED_HEIGHT;
+  return useIsCompactLayout() ? INLINE_HEIGHT : STACKED_HEIGHT;
 }
 
 interface AngleProps {
@@ -50,8 +50,7 @@ export function LevelReadout({ levelStore }: { levelStore: Level['store'] }): Re
   const { status, pitchDeg, rollDeg, totalTiltDeg } = useStore(levelStore);
   const { label, color, faultIcon } = STATUS_DISPLAYS[status];
   const minHeight = useReadoutHeight();
-  const isLargeText = useIsLargeText();
-  const isInline = useIsShortWindow() && !isLargeText && !faultIcon;
+  const isInline = useIsCompactLayout() && !faultIcon;
   const statusVariant = isInline ? 'largeTitle' : 'display';
   useStatusAnnouncement(status, label);
 

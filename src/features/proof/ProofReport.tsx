@@ -5,11 +5,11 @@ import { Notice } from '../../components/Notice';
 import { PageContent } from '../../components/PageContent';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Section } from '../../components/Section';
+import { formatDisplayDateTime } from '../../shared/dates';
 import { useUnitSystem } from '../../shared/useUnitSystem';
 import { CalibrationOffer } from './CalibrationOffer';
 import { FINDING_TEXTS, listFacts } from './describeDiagnosis';
 import { diagnoseProof } from './diagnoseProof';
-import { formatProofTime } from './formatProofTime';
 import { NumberedSteps } from './NumberedSteps';
 import { ProofBadge } from './ProofBadge';
 import type { Position, ProofSession } from './proofSession';
@@ -62,7 +62,7 @@ export function ProofReport({
         {!session.isCalibrated && !onCalibratePress && (
           <Notice tone="warning" title="Not calibrated" message={BIAS_WARNING} />
         )}
-        <Section title="What to do next" footer={`Taken on ${formatProofTime(session.at)}.`}>
+        <Section title="What to do next" footer={`Taken on ${formatDisplayDateTime(session.at)}.`}>
           <NumberedSteps steps={nextSteps} />
         </Section>
         {children}

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { ListSheet } from '../../components/ListSheet';
-import { compareIsoDescending } from '../../shared/dates';
+import { compareIsoDescending, formatDisplayDateTime } from '../../shared/dates';
 import { FINDING_TEXTS } from './describeDiagnosis';
 import { diagnoseProof } from './diagnoseProof';
-import { formatProofTime } from './formatProofTime';
 import { PROOF_BADGES, ProofBadge } from './ProofBadge';
 import type { ProofSession } from './proofSession';
 
@@ -18,7 +17,8 @@ function SessionRow({
   onPress: () => void;
 }): ReactNode {
   const { title } = FINDING_TEXTS[diagnoseProof(session).finding];
-  const subtitle = formatProofTime(session.at) + (session.isCalibrated ? '' : ', not calibrated');
+  const subtitle =
+    formatDisplayDateTime(session.at) + (session.isCalibrated ? '' : ', not calibrated');
 
   return (
     <ListRow
@@ -51,7 +51,7 @@ export function SavedProofsSheet({
       )}
       onClose={onClose}
     >
-      <AppText color="textMuted">Every finished proof is kept, in the Log or not.</AppText>
+      <AppText color="textMuted">Every finished proof is kept here.</AppText>
     </ListSheet>
   );
 }

@@ -30,8 +30,7 @@ export const FINDING_TEXTS: Record<Finding, FindingText> = {
   },
   leaningOrBiased: {
     title: 'May be out of level',
-    explanation:
-      'The eight readings agree, but the tilt could be the phone’s camera bump and not the stone.',
+    explanation: 'The eight readings agree, but the tilt could come from the phone’s camera bump.',
     nextSteps: [
       'Calibrate the level, and take the eight readings again.',
       'Leave the stone as it is until then.',

@@ -11,7 +11,7 @@ export function getBearingDeg(position: Position): number {
   return (POSITIONS.indexOf(position) * 360) / POSITIONS.length;
 }
 
-export const proofReadingSchema = z.object({
+const proofReadingSchema = z.object({
   position: z.enum(POSITIONS),
   pitchDeg: z.number(),
   rollDeg: z.number(),

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TAB_HEADER_HEIGHT } from '../../components/TabHeader';
 import { clampValue } from '../../shared/math';
-import { SCREEN_MARGIN, TAB_BAR_HEIGHT } from '../../shared/theme/layout';
+import { SCREEN_MARGIN, TAB_BAR_HEIGHT, useIsLargeText } from '../../shared/theme/layout';
 
 /** The smallest face on which eight markers and the vial do not overlap. */
 const MIN_FACE_SIZE = 224;
@@ -17,8 +17,10 @@ function useContentHeight(): number {
   return height - insets.top - insets.bottom - TAB_HEADER_HEIGHT - TAB_BAR_HEIGHT - FOOTER_HEIGHT;
 }
 
-export function useIsShortWindow(): boolean {
-  return useContentHeight() < SHORT_CONTENT_HEIGHT;
+/** Returns true in a short window, except at large text sizes, where the screen scrolls anyway. */
+export function useIsCompactLayout(): boolean {
+  const isLargeText = useIsLargeText();
+  return useContentHeight() < SHORT_CONTENT_HEIGHT && !isLargeText;
 }
 
 /** Returns the largest face that leaves reservedHeight for other content. The rest scrolls. */

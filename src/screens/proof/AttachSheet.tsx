@@ -6,9 +6,9 @@ import { ListSheet } from '../../components/ListSheet';
 import { SearchField } from '../../components/SearchField';
 import { Section } from '../../components/Section';
 import type { LogEntry } from '../../features/log/logEntry';
-import { compareIsoDescending } from '../../shared/dates';
+import { compareNewestFirst, formatYear } from '../../shared/dates';
 import { normalizeSearchText } from '../../shared/text';
-import { LogEntryRow } from './LogEntryRow';
+import { DressingRow } from './DressingRow';
 
 const MIN_SEARCHABLE_COUNT = 8;
 
@@ -19,16 +19,10 @@ interface SearchableEntry {
 
 /** Returns entries newest first, each with its normalized stone name and year. */
 function createSearchIndex(entries: readonly LogEntry[]): SearchableEntry[] {
-  return [...entries]
-    .sort(
-      (first, second) =>
-        compareIsoDescending(first.date, second.date) ||
-        compareIsoDescending(first.createdAt, second.createdAt),
-    )
-    .map((entry) => ({
-      entry,
-      searchText: normalizeSearchText(`${entry.stoneName} ${entry.date.slice(0, 4)}`),
-    }));
+  return [...entries].sort(compareNewestFirst).map((entry) => ({
+    entry,
+    searchText: normalizeSearchText(`${entry.stoneName} ${formatYear(entry.date)}`),
+  }));
 }
 
 function searchEntries(searchIndex: readonly SearchableEntry[], query: string): LogEntry[] {
@@ -68,7 +62,7 @@ function SearchableSheet({
       isFullHeight={isSearchable}
       items={matchingEntries}
       renderRow={(entry) => (
-        <LogEntryRow
+        <DressingRow
           entry={entry}
           statusText={describeAttachment(entry, proofId)}
           onEntryPress={onEntryPress}

@@ -6,7 +6,7 @@ import { ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { useStores } from '../../stores';
 import type { RootParamList } from '../navigation/routes';
-import { LogEntryRow } from './LogEntryRow';
+import { DressingRow } from './DressingRow';
 
 /** Lists the Log entries that point to proofId, if there are any. */
 export function AttachedEntries({ proofId }: { proofId: string }): ReactNode {
@@ -19,7 +19,7 @@ export function AttachedEntries({ proofId }: { proofId: string }): ReactNode {
     <Section title="Attached to">
       <ListCard>
         {entries.map((entry) => (
-          <LogEntryRow
+          <DressingRow
             key={entry.id}
             entry={entry}
             onEntryPress={({ id }) => navigation.navigate('LogEntry', { entryId: id })}

@@ -15,7 +15,7 @@ import { ReadingPrompt } from '../../features/proof/ReadingPrompt';
 import { SensorUnavailableText } from '../../features/proof/SensorUnavailableText';
 import { ZERO_TILT } from '../../features/proof/tilt';
 import { UncalibratedSheet } from '../../features/proof/UncalibratedSheet';
-import { useFaceSize, useIsShortWindow } from '../../features/proof/useFaceSize';
+import { useFaceSize, useIsCompactLayout } from '../../features/proof/useFaceSize';
 import { createTimestamp } from '../../shared/dates';
 import { SCREEN_MARGIN, SPACING } from '../../shared/theme/layout';
 import { useStores } from '../../stores';
@@ -37,9 +37,9 @@ export function ProofRecorder({ position, onPositionPress }: ProofRecorderProps)
   const level = useLevel({ bias: calibration?.bias ?? ZERO_TILT, hasHaptic: true });
   const openCalibration = useOpenCalibration();
   // A short window has no room for the banner, so the offer moves to the footer.
-  const isShortWindow = useIsShortWindow();
-  const hasOfferBanner = !calibration && !isShortWindow;
-  const hasOfferButton = !calibration && isShortWindow;
+  const isCompact = useIsCompactLayout();
+  const hasOfferBanner = !calibration && !isCompact;
+  const hasOfferButton = !calibration && isCompact;
   const faceSize = useFaceSize(
     useReadoutHeight() + PROMPT_HEIGHT + (hasOfferBanner ? OFFER_BANNER_HEIGHT : 0),
   );

@@ -5,14 +5,14 @@ import { ListRow } from '../../components/ListRow';
 import type { LogEntry } from '../../features/log/logEntry';
 import { formatDisplayDate } from '../../shared/dates';
 
-interface LogEntryRowProps {
+interface DressingRowProps {
   entry: LogEntry;
   /** Displayed in a badge in place of the chevron. */
   statusText?: string;
   onEntryPress: (entry: LogEntry) => void;
 }
 
-export function LogEntryRow({ entry, statusText, onEntryPress }: LogEntryRowProps): ReactNode {
+export function DressingRow({ entry, statusText, onEntryPress }: DressingRowProps): ReactNode {
   const subtitle = `${formatDisplayDate(entry.date)}, ${entry.kind}`;
 
   return (
