@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDesignParams } from '../builders/designs';
 import { listEntryTitles, openPresetOnBench, renderAtlas, searchAtlas } from '../flows/atlas';
@@ -48,6 +48,17 @@ test('opens a related entry', async () => {
   await pressButton(/^Mill bill,/);
 
   expect(screen.getByRole('heading', { name: 'Mill bill' })).toBeOnTheScreen();
+});
+
+test('a double tap opens a related entry once', async () => {
+  await renderAtlas();
+  await pressButton(/^Thrift,/);
+  const row = screen.getByRole('button', { name: /^Mill bill,/ });
+
+  await fireEvent.press(row);
+  await fireEvent.press(row);
+
+  expect(screen.getAllByText('Hard carbon steel', { includeHiddenElements: true })).toHaveLength(1);
 });
 
 test('a curved dress offers no Bench preset', async () => {

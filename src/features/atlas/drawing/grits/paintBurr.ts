@@ -77,7 +77,7 @@ export function paintBurrSide(canvas: SkCanvas): void {
     );
   }
   for (const depth of [10, 34]) {
-    const hoop = createCylinderSide({ x, y: y + depth, radius: radius + 1.5, height: 11 });
+    const hoop = createCylinderSide({ x, y: y + depth, radius, height: 11 });
     paintShadow(canvas, hoop, 1.6);
     fillAcross(canvas, hoop, ['#33373B', '#858D93', '#4E5256', '#453A33', '#26292C', '#17191B']);
     canvas.drawPath(hoop, createNoisePaint(0.3, 0.6));

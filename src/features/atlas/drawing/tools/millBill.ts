@@ -4,7 +4,7 @@ import { paintTransformed } from '../shapes';
 import { paintBill } from './paintBill';
 
 export const MILL_BILL: Illustration = {
-  thumbnailCrop: { x: 20, y: -10, size: 320 },
+  thumbnailCrop: { x: 8, y: -16, size: 346 },
   paintSubject: (canvas, isDetailed) => {
     // Stone chips beside the lower edge.
     paintParticles(canvas, { x: 34, y: 222, width: 86, height: 30 }, [

@@ -87,7 +87,7 @@ function paintRaddlePot(canvas: SkCanvas): void {
 }
 
 export const PAINT_STAFF: Illustration = {
-  thumbnailCrop: { x: 12, y: -4, size: 340 },
+  thumbnailCrop: { x: 4, y: -12, size: 356 },
   paintSubject: (canvas) => {
     paintObliqueStone(canvas, STONE, DEFAULT_DESIGN_PARAMS);
     paintClipped(canvas, createCylinderTop(STONE), () => paintHighSpots(canvas));

@@ -92,7 +92,7 @@ function paintPlate(canvas: SkCanvas): void {
 }
 
 export const PROOF_STAFF: Illustration = {
-  thumbnailCrop: { x: 6, y: -26, size: 344 },
+  thumbnailCrop: { x: -2, y: -36, size: 358 },
   paintSubject: (canvas) => {
     paintCase(canvas);
     paintPlate(canvas);

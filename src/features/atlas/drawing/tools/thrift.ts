@@ -104,7 +104,7 @@ function paintThrift(canvas: SkCanvas, isDetailed: boolean): void {
 }
 
 export const THRIFT: Illustration = {
-  thumbnailCrop: { x: 26, y: -4, size: 310 },
+  thumbnailCrop: { x: 18, y: -10, size: 328 },
   paintSubject: (canvas, isDetailed) =>
     paintTransformed(canvas, { x: 88, y: 154, angleDeg: -9 }, () =>
       paintThrift(canvas, isDetailed),
