@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListCard } from '../../components/Card';
@@ -12,13 +12,28 @@ interface FilteredRowProps extends ComponentProps<typeof AtlasRow> {
   isFirst: boolean;
 }
 
-function FilteredRow({ entry, isVisible, isFirst, onPress }: FilteredRowProps): ReactNode {
+function FilteredRow({
+  entry,
+  isVisible,
+  isFirst,
+  isThumbnailPending,
+  onPress,
+}: FilteredRowProps): ReactNode {
   return (
     <View style={!isVisible && styles.hidden}>
       {!isFirst && <Divider />}
-      <AtlasRow entry={entry} onPress={onPress} />
+      <AtlasRow entry={entry} isThumbnailPending={isThumbnailPending} onPress={onPress} />
     </View>
   );
+}
+
+/** Counts up by one in each background render, so that thumbnails appear from the top down. */
+function useThumbnailCount(): number {
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (count < atlasContent.records.length) startTransition(() => setCount(count + 1));
+  }, [count]);
+  return count;
 }
 
 interface AtlasListProps {
@@ -28,6 +43,8 @@ interface AtlasListProps {
 
 /** Lists visibleEntries by category. Other rows are hidden, so that a keystroke mounts no row. */
 export function AtlasList({ visibleEntries, onEntryPress }: AtlasListProps): ReactNode {
+  const thumbnailCount = useThumbnailCount();
+
   return CATEGORIES.map((category) => {
     const entries = atlasContent.records.filter((entry) => entry.category === category);
     const firstVisibleEntry = entries.find((entry) => visibleEntries.includes(entry));
@@ -43,6 +60,7 @@ export function AtlasList({ visibleEntries, onEntryPress }: AtlasListProps): Rea
                   entry={entry}
                   isVisible={visibleEntries.includes(entry)}
                   isFirst={entry === firstVisibleEntry}
+                  isThumbnailPending={atlasContent.records.indexOf(entry) >= thumbnailCount}
                   onPress={onEntryPress}
                 />
               ))}

@@ -11,11 +11,13 @@ import { paintThumbnail } from './drawing/paintIllustration';
 interface AtlasThumbnailProps {
   entry: AtlasEntry;
   size: number;
+  /** Shows an empty tile and postpones rasterization. */
+  isPending?: boolean;
 }
 
-export function AtlasThumbnail({ entry, size }: AtlasThumbnailProps): ReactNode {
+export function AtlasThumbnail({ entry, size, isPending = false }: AtlasThumbnailProps): ReactNode {
   // Rasterization runs in an interruptible render, after the list has appeared with empty tiles.
-  const isImageVisible = useDeferredValue(true, false);
+  const isImageVisible = useDeferredValue(!isPending, false);
 
   return (
     <Panel style={[styles.tile, { width: size, height: size }]}>
