@@ -1,4 +1,9 @@
-import { QUESTION_COUNT, type TestAttempt } from '../../src/features/quiz/testAttempt';
+import { questionContent } from '../../src/features/quiz/questions';
+import {
+  OPTION_COUNT,
+  QUESTION_COUNT,
+  type TestAttempt,
+} from '../../src/features/quiz/testAttempt';
 
 export function buildTestAttempt(overrides: Partial<TestAttempt> = {}): TestAttempt {
   return {
@@ -8,4 +13,18 @@ export function buildTestAttempt(overrides: Partial<TestAttempt> = {}): TestAtte
     at: '2026-03-01T12:00:00.000Z',
     ...overrides,
   };
+}
+
+/** Answers correctly, except that each question on incorrectAtlasIds gets the following option. */
+export function buildScoredAttempt(
+  incorrectAtlasIds: readonly string[],
+  overrides: Partial<TestAttempt> = {},
+): TestAttempt {
+  return buildTestAttempt({
+    answers: questionContent.records.map(({ atlasId, correctIndex }) =>
+      incorrectAtlasIds.includes(atlasId) ? (correctIndex + 1) % OPTION_COUNT : correctIndex,
+    ),
+    score: QUESTION_COUNT - incorrectAtlasIds.length,
+    ...overrides,
+  });
 }

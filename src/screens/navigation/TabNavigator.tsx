@@ -14,6 +14,7 @@ import { AtlasNavigator } from './AtlasNavigator';
 import { BenchNavigator } from './BenchNavigator';
 import { LogNavigator } from './LogNavigator';
 import type { TabParamList } from './routes';
+import { TestNavigator } from './TestNavigator';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -61,6 +62,11 @@ export function TabNavigator(): ReactNode {
         name="LogTab"
         component={LogNavigator}
         options={createTabOptions('Log', 'notebook-outline')}
+      />
+      <Tab.Screen
+        name="TestTab"
+        component={TestNavigator}
+        options={createTabOptions('Test', 'school-outline')}
       />
     </Tab.Navigator>
   );
