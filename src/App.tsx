@@ -6,7 +6,12 @@ import { useStore } from 'zustand';
 
 import { ThemeRoot } from './components/ThemeRoot';
 import { ToastHost } from './components/ToastHost';
-import { CrashScreen, LoadFailedScreen, UpdateRequiredScreen } from './screens/ErrorScreens';
+import {
+  CrashScreen,
+  LoadFailedScreen,
+  SnapshotUnavailableScreen,
+  UpdateRequiredScreen,
+} from './screens/ErrorScreens';
 import { RootNavigator } from './screens/navigation/RootNavigator';
 import type { Services } from './shared/services/Services';
 import { ServicesContext } from './shared/services/useServices';
@@ -23,6 +28,11 @@ function LoadedApp({ stores }: { stores: Stores }): ReactNode {
   useAppStateListener(() => void flushWrites());
   useEffect(() => () => void flushWrites(), [flushWrites]);
 
+  // Includes 'inactive': the iOS app switcher can kill the app with no time in the background.
+  useAppStateListener((status) => {
+    if (status !== 'active') void stores.saveSnapshot();
+  });
+
   return (
     <StoresContext value={stores}>
       <UnitSystemContext value={unitSystem}>
@@ -38,13 +48,20 @@ function LoadedApp({ stores }: { stores: Stores }): ReactNode {
 }
 
 function Startup({ services }: { services: Services }): ReactNode {
-  const { state, retryLoad } = useStartup(services);
+  const { state, retryLoad, skipSnapshot } = useStartup(services);
   if (state.status === 'ready') return <LoadedApp stores={state.stores} />;
 
   return (
     <ThemeRoot appearance="system">
       {state.status === 'loadFailed' && <LoadFailedScreen onRetry={retryLoad} />}
       {state.status === 'updateRequired' && <UpdateRequiredScreen />}
+      {state.status === 'snapshotUnavailable' && (
+        <SnapshotUnavailableScreen
+          reason={state.reason}
+          onRetry={retryLoad}
+          onSkip={skipSnapshot}
+        />
+      )}
     </ThemeRoot>
   );
 }

@@ -14,6 +14,7 @@ import { UnitSystemControl } from '../../features/settings/UnitSystemControl';
 import { useStores } from '../../stores';
 import type { RootScreenProps } from '../navigation/routes';
 import { CalibrationSection } from '../proof/CalibrationSection';
+import { BackupSection } from './BackupSection';
 
 const APPEARANCE_OPTIONS: SegmentOption<Settings['appearance']>[] = [
   { value: 'system', label: 'System' },
@@ -41,6 +42,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
             onValueChange={(appearance) => void updateSettings({ appearance })}
           />
         </Section>
+        <BackupSection />
         <CalibrationSection />
         <ListCard>
           <ListRow

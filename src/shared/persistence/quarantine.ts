@@ -20,14 +20,23 @@ export async function readQuarantine(
   return rawTexts;
 }
 
-/** Writes rawText under a new quarantine key, unless an identical text is already quarantined. */
+/** Writes each of rawTexts under a new quarantine key, unless it is already quarantined. */
 export async function addToQuarantine(
   storage: KeyValueStorage,
   sourceKey: StorageKey,
-  rawText: string,
+  rawTexts: readonly string[],
 ): Promise<void> {
-  const rawTexts = await readQuarantine(storage, sourceKey);
-  if (!rawTexts.includes(rawText)) {
-    await storage.setItem(getQuarantineKey(sourceKey, rawTexts.length), rawText);
+  const storedTexts = await readQuarantine(storage, sourceKey);
+  for (const [offset, rawText] of filterNewTexts(rawTexts, storedTexts).entries()) {
+    await storage.setItem(getQuarantineKey(sourceKey, storedTexts.length + offset), rawText);
   }
+}
+
+/** Returns the distinct elements of rawTexts that are not in storedTexts. */
+export function filterNewTexts(
+  rawTexts: readonly string[],
+  storedTexts: readonly string[],
+): string[] {
+  const storedTextSet = new Set(storedTexts);
+  return [...new Set(rawTexts)].filter((rawText) => !storedTextSet.has(rawText));
 }

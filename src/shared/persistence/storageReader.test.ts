@@ -78,5 +78,8 @@ test('moves an invalid single value to a quarantine key', async () => {
 
   await createStorageReader(storage).loadValue('settings', recordSchema);
 
-  expect(Object.fromEntries(storage.values)).toEqual({ 'quarantine.settings.0': '{"id":7}' });
+  expect(Object.fromEntries(storage.values)).toEqual({
+    'quarantine.settings.0': '{"id":7}',
+    corruptKeys: '["settings"]',
+  });
 });

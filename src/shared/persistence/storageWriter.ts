@@ -18,6 +18,10 @@ export interface StorageWriter {
   saveValueDebounced: (key: StorageKey, value: unknown) => void;
   /** Writes the newest value of every key with a debounced or failed write. */
   flushWrites: () => Promise<void>;
+  /** Returns true while the last write of any key has failed. */
+  hasFailedWrites: () => boolean;
+  /** Returns the number of values accepted since launch, whether or not they have been written. */
+  getChangeCount: () => number;
 }
 
 export interface WriteListeners {
@@ -34,6 +38,7 @@ export function createStorageWriter(
   const unsavedTexts = new Map<StorageKey, string>();
   const lastWrites = new Map<StorageKey, Promise<SaveResult>>();
   const failedKeys = new Set<StorageKey>();
+  let changeCount = 0;
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Returns false, and stages nothing, if value is too large. */
@@ -44,6 +49,7 @@ export function createStorageWriter(
       return false;
     }
     unsavedTexts.set(key, text);
+    changeCount += 1;
     return true;
   }
 
@@ -87,5 +93,7 @@ export function createStorageWriter(
       debounceTimer = setTimeout(() => void flushWrites(), DEBOUNCE_DELAY_MS);
     },
     flushWrites,
+    hasFailedWrites: () => failedKeys.size > 0,
+    getChangeCount: () => changeCount,
   };
 }

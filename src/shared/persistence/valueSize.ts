@@ -1,6 +1,11 @@
 /** AsyncStorage on Android writes a value over 2 MB and then rejects every read of it. */
-const MAX_VALUE_BYTES = 1_900_000;
+export const MAX_VALUE_BYTES = 1_900_000;
+
+/** Returns the length of text in UTF-8. */
+export function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
 
 export function exceedsValueLimit(serializedValue: string): boolean {
-  return new TextEncoder().encode(serializedValue).length > MAX_VALUE_BYTES;
+  return countBytes(serializedValue) > MAX_VALUE_BYTES;
 }
