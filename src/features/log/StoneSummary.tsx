@@ -32,7 +32,7 @@ export function StoneSummary({ stone, history }: StoneSummaryProps): ReactNode {
           params ? describeStoneFace(params, unitSystem) : 'A stone with no design logged'
         }
       >
-        <StoneImage params={params} stoneType={stone.stoneType} size={120} />
+        <StoneImage params={params} stoneType={stone.stoneType} size={112} />
       </View>
       <View style={styles.text}>
         <AppText role="heading" variant="title">

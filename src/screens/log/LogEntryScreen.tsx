@@ -69,7 +69,7 @@ export function LogEntryScreen({ navigation, route }: RootScreenProps<'LogEntry'
       <ScreenHeader title={setup.isNew ? 'New dressing' : 'Edit dressing'}>
         <TextButton label="Save" onPress={() => void form.handleSubmit(submitEntry)()} />
       </ScreenHeader>
-      {setup.isResumed && <Notice message="This is as you left it. It has not been saved yet." />}
+      {setup.isResumed && <Notice message="As you left it, and not yet saved." />}
       <StoneField
         form={form}
         stones={stones}
