@@ -39,12 +39,7 @@ export async function saveEntry(
   const result = await upsertRecord(entry);
   if (result === 'saved') await removeUnsavedForm(entryId);
   if (result === 'writeFailed') {
-    upsertUnsavedForm({
-      entryId,
-      values: convertEntryToFormValues(entry),
-      initialProofId: previousEntry?.proofId ?? null,
-      submittedAt: updatedAt,
-    });
+    upsertUnsavedForm({ entryId, values: convertEntryToFormValues(entry), submittedAt: updatedAt });
   }
   return result;
 }

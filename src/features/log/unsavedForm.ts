@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema, idSchema, timestampSchema } from '../../shared/schemas';
 import type { LogEntry } from './logEntry';
-import { logFormSchema, type LogFormValues } from './logForm';
+import { logFormSchema } from './logForm';
 
 export const unsavedFormSchema = z.object({
   /** The id of the entry that the form edits or will create. */
@@ -14,8 +14,6 @@ export const unsavedFormSchema = z.object({
     hoursSinceLast: z.string(),
     notes: z.string(),
   }),
-  /** The proofId of the entry when the form was opened. */
-  initialProofId: idSchema.nullable(),
   /** If the form was submitted and the write failed, the updatedAt of that entry. */
   submittedAt: timestampSchema.nullable(),
 });
@@ -37,11 +35,4 @@ export function recoverUnsavedForms(
 /** Returns the forms to offer back. The entry of a submitted form is already in the list. */
 export function filterResumableForms(forms: readonly UnsavedForm[]): UnsavedForm[] {
   return forms.filter(({ submittedAt }) => submittedAt === null);
-}
-
-/** Returns the values of form, with any proof that was attached to entry in the meantime. */
-export function getResumedValues(form: UnsavedForm, entry: LogEntry | undefined): LogFormValues {
-  return entry && entry.proofId !== form.initialProofId
-    ? { ...form.values, proofId: entry.proofId }
-    : form.values;
 }

@@ -4,7 +4,7 @@ import {
   type LogFormValues,
 } from '../../features/log/logForm';
 import { buildStoneHistory, countHoursUntil } from '../../features/log/stoneHistory';
-import { filterResumableForms, getResumedValues } from '../../features/log/unsavedForm';
+import { filterResumableForms } from '../../features/log/unsavedForm';
 import { formatHoursInput } from '../../features/stones/hours';
 import type { Stores } from '../../stores';
 import type { RootParamList } from '../navigation/routes';
@@ -16,8 +16,6 @@ export interface EntryFormSetup {
   /** True if initialValues come from an unsaved form. */
   isResumed: boolean;
   initialValues: LogFormValues;
-  /** The proofId of the stored entry. */
-  initialProofId: string | null;
   /** Returns the hours to prefill, which are always null for an existing entry. */
   countHours: (stoneId: string, date: string) => number | null;
 }
@@ -39,7 +37,7 @@ export function createEntryFormSetup(
   }
 
   function createInitialValues(): LogFormValues {
-    if (unsavedForm) return getResumedValues(unsavedForm, entry);
+    if (unsavedForm) return unsavedForm.values;
     if (entry) return convertEntryToFormValues(entry);
 
     const values = createLogFormValues();
@@ -61,7 +59,6 @@ export function createEntryFormSetup(
     isNew: entry === undefined,
     isResumed: unsavedForm !== undefined,
     initialValues: createInitialValues(),
-    initialProofId: entry?.proofId ?? null,
     countHours,
   };
 }

@@ -11,7 +11,7 @@ export function useEntryForm(setup: EntryFormSetup): {
   form: LogForm;
   hasChanges: boolean;
 } {
-  const { entryId, isResumed, initialValues, initialProofId } = setup;
+  const { entryId, isResumed, initialValues } = setup;
   const { log } = useStores();
   const form = useForm({ resolver: zodResolver(logFormSchema), defaultValues: initialValues });
   const { control, subscribe } = form;
@@ -23,13 +23,13 @@ export function useEntryForm(setup: EntryFormSetup): {
       formState: { values: true, isDirty: true },
       callback: (state) => {
         if (isResumed || state.isDirty) {
-          upsertUnsavedForm({ entryId, values: state.values, initialProofId, submittedAt: null });
+          upsertUnsavedForm({ entryId, values: state.values, submittedAt: null });
         } else {
           void removeUnsavedForm(entryId);
         }
       },
     });
-  }, [entryId, initialProofId, isResumed, log, subscribe]);
+  }, [entryId, isResumed, log, subscribe]);
 
   return { form, hasChanges: isResumed || isDirty };
 }
