@@ -51,3 +51,7 @@ export async function waitForFrames(page: Page, frameCount = 2): Promise<void> {
     for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
   }, frameCount);
 }
+
+export async function scrollToTop(locator: Locator): Promise<void> {
+  await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}

@@ -60,14 +60,16 @@ describe('the dark appearance', () => {
   });
 });
 
-test.each([/^Version 1\.\d+\.\d+$/, 'Raddle collects nothing and sends nothing'])(
-  'About shows %s',
-  async (text) => {
-    await renderApp();
-    await openSettings();
+test.each([
+  /^Version 1\.\d+\.\d+$/,
+  'Raddle collects nothing and sends nothing',
+  'Source Serif 4',
+  /^The Young Mill-Wright/,
+])('About shows %s', async (text) => {
+  await renderApp();
+  await openSettings();
 
-    await pressButton(/^About Raddle/);
+  await pressButton(/^About Raddle/);
 
-    expect(screen.getByText(text)).toBeOnTheScreen();
-  },
-);
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});

@@ -9,18 +9,29 @@ import { PageContent } from '../../components/PageContent';
 import { Panel } from '../../components/Panel';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Section } from '../../components/Section';
+import { DEFAULT_DESIGN_PARAMS } from '../../features/dress/designParams';
+import { StoneFace } from '../../features/dress/StoneFace';
+import { SourceList } from '../../features/glossary/SourceList';
+import { sourceContent } from '../../features/glossary/sources';
+import { FontLicenses } from '../../features/settings/FontLicenses';
 import { SPACING } from '../../shared/theme/layout';
 import { PanelStatusBar } from '../PanelStatusBar';
 
 export function AboutScreen(): ReactNode {
   return (
-    <ScrollPage>
+    <ScrollPage bounces={false}>
       <PanelStatusBar />
       <Panel style={styles.header}>
+        <StoneFace params={DEFAULT_DESIGN_PARAMS} size={112} description="A dressed millstone" />
         <AppText role="heading" variant="largeTitle">
           Raddle
         </AppText>
-        <AppText color="textMuted">Version {version}</AppText>
+        <AppText color="textMuted" align="center">
+          Named for the red ochre that marks a millstone’s high spots.
+        </AppText>
+        <AppText variant="footnote" color="textMuted">
+          Version {version}
+        </AppText>
       </Panel>
       <PageContent>
         <Section title="Privacy">
@@ -33,6 +44,8 @@ export function AboutScreen(): ReactNode {
             </AppText>
           </Card>
         </Section>
+        <FontLicenses />
+        <SourceList sourceIds={sourceContent.records.map(({ id }) => id)} />
       </PageContent>
       <BottomInset />
     </ScrollPage>
@@ -40,5 +53,5 @@ export function AboutScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: SPACING.xs, paddingBottom: SPACING.xxl },
+  header: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.xxl, paddingTop: 0 },
 });
