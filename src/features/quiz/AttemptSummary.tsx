@@ -9,8 +9,6 @@ import { ScoreRing } from './ScoreRing';
 import { QUESTION_COUNT, type TestAttempt } from './testAttempt';
 import { useQuizLayout } from './useQuizLayout';
 
-const FULL_MARKS_RING_SCALE = 1.25;
-
 interface AttemptSummaryProps {
   attempt: TestAttempt;
   /** Every stored attempt, including attempt. */
@@ -18,16 +16,13 @@ interface AttemptSummaryProps {
 }
 
 export function AttemptSummary({ attempt, attempts }: AttemptSummaryProps): ReactNode {
-  const { ringSize } = useQuizLayout();
+  const { ringSize, fullMarksRingSize } = useQuizLayout();
   const { title, comparison } = describeAttempt(attempt, attempts);
   const hasFullMarks = attempt.score === QUESTION_COUNT;
 
   return (
     <View style={styles.summary}>
-      <ScoreRing
-        attempt={attempt}
-        size={hasFullMarks ? ringSize * FULL_MARKS_RING_SCALE : ringSize}
-      />
+      <ScoreRing attempt={attempt} size={hasFullMarks ? fullMarksRingSize : ringSize} />
       <View style={styles.text}>
         <AppText
           role="heading"

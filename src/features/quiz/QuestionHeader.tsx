@@ -13,12 +13,15 @@ interface QuestionHeaderProps {
   questionNumber: number;
   questionCount: number;
   onQuitPress: () => void;
+  /** A control at the end of the header. */
+  children?: ReactNode;
 }
 
 export function QuestionHeader({
   questionNumber,
   questionCount,
   onQuitPress,
+  children,
 }: QuestionHeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
   const progressText = `${questionNumber} of ${questionCount}`;
@@ -39,6 +42,7 @@ export function QuestionHeader({
       >
         {progressText}
       </AppText>
+      {children && <View style={styles.control}>{children}</View>}
     </View>
   );
 }
@@ -55,4 +59,5 @@ const styles = StyleSheet.create({
   bar: { flex: 1 },
   // Fits two-digit question numbers, so that the bar keeps its width.
   count: { minWidth: 60 },
+  control: { marginLeft: SPACING.md },
 });

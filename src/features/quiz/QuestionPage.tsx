@@ -24,7 +24,7 @@ export function QuestionPage({
   selectedOptionIndex,
   onOptionPress,
 }: QuestionPageProps): ReactNode {
-  const { drawingHeight, optionHeight, promptVariant } = useQuizLayout();
+  const { drawingHeight, optionHeight, isCompact } = useQuizLayout();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   // Screen reader focus stays on the Next button when the question changes.
@@ -36,7 +36,7 @@ export function QuestionPage({
   return (
     <ScrollPage ref={scrollRef} contentContainerStyle={styles.content}>
       <QuestionDrawing question={question} height={drawingHeight} />
-      <AppText role="heading" variant={promptVariant} style={styles.prompt}>
+      <AppText role="heading" variant={isCompact ? 'headline' : 'title'} style={styles.prompt}>
         {question.prompt}
       </AppText>
       <View key={question.id} role="radiogroup" aria-label="Answers" style={styles.options}>

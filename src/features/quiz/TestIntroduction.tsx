@@ -63,14 +63,14 @@ function Topic({ entryId }: { entryId: string }): ReactNode {
 
 /** The content of the start screen before the first attempt. */
 export function TestIntroduction(): ReactNode {
-  const { drawingHeight } = useQuizLayout();
+  const { introductionStoneSize, isCompact } = useQuizLayout();
 
   return (
     <ScrollPage bounces={false}>
       <Panel style={styles.panel}>
         <StoneFace
           params={STONE_PARAMS}
-          size={drawingHeight}
+          size={introductionStoneSize}
           description="A millstone with sixteen harps, one for each question. The first is marked in red."
           paintOverlay={paintHarpHighlight}
         />
@@ -85,20 +85,28 @@ export function TestIntroduction(): ReactNode {
             Atlas.
           </AppText>
         </View>
-        <Card>
-          <Columns>
-            {TOPIC_ENTRY_IDS.map((entryId) => (
-              <Topic key={entryId} entryId={entryId} />
-            ))}
-          </Columns>
-        </Card>
+        {!isCompact && (
+          <Card>
+            <Columns>
+              {TOPIC_ENTRY_IDS.map((entryId) => (
+                <Topic key={entryId} entryId={entryId} />
+              ))}
+            </Columns>
+          </Card>
+        )}
       </PageContent>
     </ScrollPage>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+  panel: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xl,
+  },
   text: { gap: SPACING.xs, paddingTop: SPACING.xs },
   topic: { alignItems: 'center' },
   topicTitle: { marginTop: SPACING.sm },

@@ -1,24 +1,32 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Below this safe area height, a question and its options fit only at the compact sizes. */
-const MIN_REGULAR_HEIGHT = 720;
+/** Below this safe area height, a question and its options fit only at COMPACT_SIZES. */
+const MIN_REGULAR_HEIGHT = 730;
 
-interface QuizLayout {
+/** Below this safe area height, a pinned footer would hide the last option. */
+const MIN_HEIGHT_WITH_FOOTER = 645;
+
+const REGULAR_SIZES = { ringSize: 200, fullMarksRingSize: 250, optionHeight: 56 };
+const COMPACT_SIZES = { ringSize: 156, fullMarksRingSize: 156, optionHeight: 48 };
+
+type QuizLayout = typeof REGULAR_SIZES & {
+  isCompact: boolean;
+  hasQuestionFooter: boolean;
   drawingHeight: number;
-  ringSize: number;
-  optionHeight: number;
-  promptVariant: 'title' | 'headline';
-}
+  introductionStoneSize: number;
+};
 
 export function useQuizLayout(): QuizLayout {
   const insets = useSafeAreaInsets();
   const height = useWindowDimensions().height - insets.top - insets.bottom;
+  const isCompact = height < MIN_REGULAR_HEIGHT;
 
-  if (height < MIN_REGULAR_HEIGHT) {
-    const drawingHeight = Math.round(height * 0.24);
-    return { drawingHeight, ringSize: 164, optionHeight: 48, promptVariant: 'headline' };
-  }
-  const drawingHeight = Math.round(height * 0.3);
-  return { drawingHeight, ringSize: 200, optionHeight: 56, promptVariant: 'title' };
+  return {
+    ...(isCompact ? COMPACT_SIZES : REGULAR_SIZES),
+    isCompact,
+    hasQuestionFooter: height >= MIN_HEIGHT_WITH_FOOTER,
+    drawingHeight: Math.floor(height * (isCompact ? 0.275 : 0.29)),
+    introductionStoneSize: Math.floor(height * 0.36),
+  };
 }
