@@ -28,3 +28,13 @@ export function buildScoredAttempt(
     ...overrides,
   });
 }
+
+/** Returns one attempt for each of scores, on consecutive days. The ids start at attempt-0. */
+export function buildAttemptHistory(scores: readonly number[]): TestAttempt[] {
+  return scores.map((score, index) =>
+    buildScoredAttempt(
+      questionContent.records.slice(score).map(({ atlasId }) => atlasId),
+      { id: `attempt-${index}`, at: new Date(2026, 2, 1 + index, 12).toISOString() },
+    ),
+  );
+}
