@@ -81,8 +81,7 @@ export function TestIntroduction(): ReactNode {
             Do you know your stones?
           </AppText>
           <AppText color="textMuted">
-            Sixteen questions and no clock. Any that you miss will lead you to the right page of the
-            Atlas.
+            Sixteen questions and no clock. Every answer can be found in the Atlas.
           </AppText>
         </View>
         {!isCompact && (
