@@ -5,27 +5,36 @@ import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { FactTable } from '../../components/FactTable';
+import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatDisplayDateTime } from '../../shared/dates';
 import { formatCount } from '../../shared/text';
-import { describeOtherChanges } from './backupText';
+import { describeOtherChanges, ERROR_TEXTS } from './backupText';
 import { MergeRow } from './MergeRow';
 import type { RestorePlan } from './restore';
 
+const CONFIRM_LABELS = { previewing: 'Restore', restoring: 'Restoring…', interrupted: 'Try again' };
+
+export type RestoreStatus = keyof typeof CONFIRM_LABELS;
+
 interface RestorePreviewSheetProps {
   plan: RestorePlan;
-  isRestoring: boolean;
+  status: RestoreStatus;
   onConfirm: () => void;
   onClose: () => void;
 }
 
 export function RestorePreviewSheet({
   plan,
-  isRestoring,
+  status,
   onConfirm,
   onClose,
 }: RestorePreviewSheetProps): ReactNode {
+  useAnnouncement(status === 'interrupted' ? ERROR_TEXTS.writeFailed.title : undefined);
+
+  const isRestoring = status === 'restoring';
   const { backup, merges, unchangedCount } = plan;
   const otherChanges = describeOtherChanges(plan);
   const hasChanges = merges.length > 0 || otherChanges !== null;
@@ -61,14 +70,11 @@ export function RestorePreviewSheet({
           <FactTable facts={skippedFacts} />
         </Section>
       )}
+      {status === 'interrupted' && <Notice tone="danger" {...ERROR_TEXTS.writeFailed} />}
       {hasChanges ? (
         <Columns>
           <Button label="Cancel" variant="secondary" isDisabled={isRestoring} onPress={onClose} />
-          <Button
-            label={isRestoring ? 'Restoring…' : 'Restore'}
-            isDisabled={isRestoring}
-            onPress={onConfirm}
-          />
+          <Button label={CONFIRM_LABELS[status]} isDisabled={isRestoring} onPress={onConfirm} />
         </Columns>
       ) : (
         <Button label="Done" onPress={onClose} />

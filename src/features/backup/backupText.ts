@@ -36,7 +36,8 @@ export const ERROR_TEXTS: Record<BackupErrorCode, { title: string; message: stri
   },
   malformed: {
     title: 'That file is cut short or damaged',
-    message: 'Copy it to this phone again, or choose another backup. Nothing has changed.',
+    message:
+      'Copy it to this phone again. If you have edited it, look for a stray comma or bracket. Nothing has changed.',
   },
   newerFormat: {
     title: 'That backup is from a newer Raddle',
@@ -45,17 +46,16 @@ export const ERROR_TEXTS: Record<BackupErrorCode, { title: string; message: stri
   collectionTooLarge: {
     title: 'There is no room for that backup',
     message:
-      'It would take one of your lists past its 1.9 MB limit. Delete some old records first. Nothing has changed.',
+      'It would take one of your lists past its 1.9\u00a0MB limit. Delete some old records first. Nothing has changed.',
   },
   capacityExceeded: {
     title: 'There is no room for that backup',
     message:
-      'It would take your records past this phone’s 6 MB limit. Delete some old ones first. Nothing has changed.',
+      'It would take your records past this phone’s 6\u00a0MB limit. Delete some old ones first. Nothing has changed.',
   },
   writeFailed: {
     title: 'The restore did not finish',
-    message:
-      'Nothing has been lost. Free some space on the phone, then restore the same file again.',
+    message: 'Nothing has been lost. Free some space on the phone, then try again.',
   },
 };
 

@@ -20,14 +20,12 @@ export interface RestorePlan {
   newQuarantineCount: number;
 }
 
-type RestoreResult = { plan: RestorePlan } | { errorCode: RestoreErrorCode };
-
 /** Returns what restoring backup would change, or the limit that it would exceed. Writes nothing. */
 export function planRestore(
   stores: BackedUpStores,
   backup: Backup,
   capacityBytes: number,
-): RestoreResult {
+): { plan: RestorePlan } | { errorCode: RestoreErrorCode } {
   const merges = planCollectionMerges(stores, backup.collections);
   const collectionSizes = merges.map(({ sizeBytes }) => sizeBytes);
   if (Math.max(...collectionSizes) > MAX_VALUE_BYTES) return { errorCode: 'collectionTooLarge' };
@@ -82,13 +80,13 @@ async function applyPlan(stores: BackedUpStores, plan: RestorePlan): Promise<boo
   }
 }
 
-/** Merges backup into the current state, and resolves to the plan that was applied. Idempotent. */
+/** Merges backup into the current state. A second run completes one that was interrupted. */
 export async function restoreBackup(
   stores: BackedUpStores,
   backup: Backup,
   capacityBytes: number,
-): Promise<RestoreResult> {
+): Promise<'restored' | RestoreErrorCode> {
   const result = planRestore(stores, backup, capacityBytes);
-  if ('errorCode' in result) return result;
-  return (await applyPlan(stores, result.plan)) ? result : { errorCode: 'writeFailed' };
+  if ('errorCode' in result) return result.errorCode;
+  return (await applyPlan(stores, result.plan)) ? 'restored' : 'writeFailed';
 }

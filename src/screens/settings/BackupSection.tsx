@@ -58,7 +58,7 @@ export function BackupSection(): ReactNode {
       {'plan' in state && (
         <RestorePreviewSheet
           plan={state.plan}
-          isRestoring={state.status === 'restoring'}
+          status={state.status}
           onConfirm={() => void confirmRestore(state.plan)}
           onClose={closePreview}
         />

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import type { Backup } from '../../features/backup/backup';
 import { pickBackup, saveBackup } from '../../features/backup/backupFileActions';
 import {
   describeRestore,
@@ -8,13 +7,14 @@ import {
   type BackupErrorCode,
 } from '../../features/backup/backupText';
 import { planRestore, restoreBackup, type RestorePlan } from '../../features/backup/restore';
+import type { RestoreStatus } from '../../features/backup/RestorePreviewSheet';
 import { STORAGE_CAPACITY_BYTES } from '../../shared/persistence/storageCapacity';
 import { useServices } from '../../shared/services/useServices';
 import { useStores } from '../../stores';
 
 type BackupActionState =
   | { status: 'idle' | 'saving' | 'reading' }
-  | { status: 'previewing' | 'restoring'; plan: RestorePlan }
+  | { status: RestoreStatus; plan: RestorePlan }
   | { status: 'finished'; tone: 'success' | 'danger'; title: string; message: string };
 
 interface BackupActions {
@@ -68,18 +68,17 @@ export function useBackupActions(): BackupActions {
     return { status: 'previewing', plan: result.plan };
   }
 
-  async function restoreFile(backup: Backup): Promise<BackupActionState> {
-    const result = await restoreBackup(stores, backup, STORAGE_CAPACITY_BYTES);
-    if ('errorCode' in result) return createErrorState(result.errorCode);
-    return createSuccessState('Backup restored', describeRestore(result.plan));
+  async function restoreFile(plan: RestorePlan): Promise<BackupActionState> {
+    const result = await restoreBackup(stores, plan.backup, STORAGE_CAPACITY_BYTES);
+    if (result === 'restored') return createSuccessState('Backup restored', describeRestore(plan));
+    return result === 'writeFailed' ? { status: 'interrupted', plan } : createErrorState(result);
   }
 
   return {
     state,
     startSave: () => runAction({ status: 'saving' }, saveFile),
     startRestore: () => runAction({ status: 'reading' }, previewFile),
-    confirmRestore: (plan) =>
-      runAction({ status: 'restoring', plan }, () => restoreFile(plan.backup)),
+    confirmRestore: (plan) => runAction({ status: 'restoring', plan }, () => restoreFile(plan)),
     closePreview: () => {
       // The modal sheet keeps the user from editing a collection that the restore will replace.
       if (!isBusy) setState({ status: 'idle' });

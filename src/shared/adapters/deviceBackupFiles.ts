@@ -50,8 +50,14 @@ function getDocument(fileName: string): File {
   return new File(Paths.document, fileName);
 }
 
-function findSnapshot(): File | undefined {
-  return [SNAPSHOT_NAME, PREVIOUS_SNAPSHOT_NAME].map(getDocument).find((file) => file.exists);
+/** Returns the snapshot files that exist, newest first. */
+function listSnapshots(): File[] {
+  return [SNAPSHOT_NAME, PREVIOUS_SNAPSHOT_NAME].map(getDocument).filter((file) => file.exists);
+}
+
+async function readSnapshot(): Promise<string | null> {
+  const [file] = listSnapshots();
+  return file ? file.text() : null;
 }
 
 /**
@@ -70,12 +76,16 @@ async function writeSnapshot(text: string): Promise<void> {
   if (previousFile.exists) previousFile.delete();
 }
 
+async function archiveSnapshot(): Promise<void> {
+  for (const [index, file] of listSnapshots().entries()) {
+    await file.move(getDocument(`snapshot.archived-${Date.now()}-${index}.json`));
+  }
+}
+
 export const deviceBackupFiles: BackupFiles = {
   saveFile,
   pickFile,
-  readSnapshot: async () => (await findSnapshot()?.text()) ?? null,
+  readSnapshot,
   writeSnapshot,
-  archiveSnapshot: async () => {
-    await findSnapshot()?.move(getDocument(`snapshot.archived-${Date.now()}.json`));
-  },
+  archiveSnapshot,
 };
