@@ -23,6 +23,8 @@ import { readSchemaVersion } from './shared/persistence/schemaVersion';
 import type { Services } from './shared/services/Services';
 import { createToastStore, type ToastStore } from './shared/toastStore';
 
+export type StoreServices = Pick<Services, 'storage' | 'backupFiles' | 'createId'>;
+
 export interface Stores {
   persistence: Persistence;
   toasts: ToastStore;
@@ -60,7 +62,7 @@ function reportSkippedRecords(persistence: Persistence, toasts: ToastStore): voi
  * SnapshotUnavailableError if a recovery is blocked and shouldSkipSnapshot is false.
  */
 export async function loadStores(
-  services: Services,
+  services: StoreServices,
   { shouldSkipSnapshot = false } = {},
 ): Promise<Stores> {
   const hasSchemaVersion = (await readSchemaVersion(services.storage)) !== null;
