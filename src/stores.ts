@@ -1,23 +1,21 @@
 import { createContext, use } from 'react';
 
 import { countInvalidContentRecords } from './bundledContent';
-import { createBackupStore, type BackupStore } from './features/backup/backupStore';
+import type { BackedUpStores } from './features/backup/BackedUpStores';
+import { createBackupStore } from './features/backup/backupStore';
 import { startRecovery } from './features/backup/recovery';
 import { createSnapshotWriter } from './features/backup/snapshotWriter';
-import { createBenchStore, type BenchStore } from './features/bench/benchStore';
-import { createDesignsStore, type DesignsStore } from './features/bench/designsStore';
-import { createReadingStore, type ReadingStore } from './features/handbook/readingStore';
-import { createLogStore, type LogStore } from './features/log/logStore';
+import { createBenchStore } from './features/bench/benchStore';
+import { createDesignsStore } from './features/bench/designsStore';
+import { createReadingStore } from './features/handbook/readingStore';
+import { createLogStore } from './features/log/logStore';
 import { createActiveProofStore, type ActiveProofStore } from './features/proof/activeProofStore';
 import { createCalibrationStore, type CalibrationStore } from './features/proof/calibrationStore';
-import { createProofStore, type ProofStore } from './features/proof/proofStore';
-import { createQuizStore, type QuizStore } from './features/quiz/quizStore';
-import { createSettingsStore, type SettingsStore } from './features/settings/settingsStore';
-import {
-  createMillingSessionsStore,
-  type MillingSessionsStore,
-} from './features/stones/millingSessionsStore';
-import { createStonesStore, type StonesStore } from './features/stones/stonesStore';
+import { createProofStore } from './features/proof/proofStore';
+import { createQuizStore } from './features/quiz/quizStore';
+import { createSettingsStore } from './features/settings/settingsStore';
+import { createMillingSessionsStore } from './features/stones/millingSessionsStore';
+import { createStonesStore } from './features/stones/stonesStore';
 import { createPersistence, type Persistence } from './shared/persistence/persistence';
 import { readSchemaVersion } from './shared/persistence/schemaVersion';
 import type { Services } from './shared/services/Services';
@@ -25,21 +23,9 @@ import { createToastStore, type ToastStore } from './shared/toastStore';
 
 export type StoreServices = Pick<Services, 'storage' | 'backupFiles' | 'createId'>;
 
-export interface Stores {
-  persistence: Persistence;
-  toasts: ToastStore;
-  settings: SettingsStore;
-  bench: BenchStore;
-  designs: DesignsStore;
-  stones: StonesStore;
-  millingSessions: MillingSessionsStore;
-  log: LogStore;
-  proof: ProofStore;
+export interface Stores extends BackedUpStores {
   calibration: CalibrationStore;
   activeProof: ActiveProofStore;
-  quiz: QuizStore;
-  reading: ReadingStore;
-  backup: BackupStore;
   /** Brings the snapshot file up to date. Never rejects. */
   saveSnapshot: () => Promise<void>;
 }
