@@ -11,6 +11,8 @@ import { findNearestStepIndex, findNextStep, findPreviousStep, type StepInputPro
 interface StepSliderProps extends StepInputProps {
   /** Places label and valueText above a full-width track. */
   isStacked?: boolean;
+  /** The values that a screen reader moves between, if steps has too many. */
+  accessibilitySteps?: readonly number[];
 }
 
 export function StepSlider({
@@ -18,6 +20,7 @@ export function StepSlider({
   value,
   valueText,
   steps,
+  accessibilitySteps,
   isInvalid,
   isStacked = false,
   onValueChange,
@@ -47,10 +50,10 @@ export function StepSlider({
       label={label}
       valueText={valueText}
       style={isInline && styles.inline}
-      onIncrement={() => selectStep(findNextStep(steps, value))}
-      onDecrement={() => selectStep(findPreviousStep(steps, value))}
+      onIncrement={() => selectStep(findNextStep(accessibilitySteps ?? steps, value))}
+      onDecrement={() => selectStep(findPreviousStep(accessibilitySteps ?? steps, value))}
     >
-      <View style={styles.labels}>
+      <View style={[styles.labels, isStacked && isLargeText && styles.stackedLabels]}>
         <AppText style={styles.label}>{label}</AppText>
         {!isInline && valueLabel}
       </View>
@@ -78,6 +81,7 @@ export function StepSlider({
 const styles = StyleSheet.create({
   inline: { minHeight: 50, flexDirection: 'row', alignItems: 'center' },
   labels: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  stackedLabels: { flexDirection: 'column', alignItems: 'flex-start' },
   label: { flexShrink: 1, marginRight: SPACING.md },
   inlineTrack: { flex: 1 },
   slider: { height: MIN_TOUCH_SIZE },
