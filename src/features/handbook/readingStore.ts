@@ -11,6 +11,9 @@ import {
 interface ReadingState {
   progress: ReadingProgress;
   updateProgress: (changes: Partial<ReadingProgress>) => Promise<SaveResult>;
+  /** Also dismisses the Bench's link, because the reader has found the Handbook. */
+  markChapterOpened: (chapterId: string) => void;
+  markChapterRead: (chapterId: string) => void;
 }
 
 export type ReadingStore = StoreApi<ReadingState>;
@@ -25,6 +28,14 @@ export async function createReadingStore({
     updateProgress: (changes) => {
       const progress = { ...get().progress, ...changes };
       return persistence.saveValue('readingProgress', progress, () => set({ progress }));
+    },
+    markChapterOpened: (chapterId) => {
+      void get().updateProgress({ lastOpenedChapterId: chapterId, isWelcomeDismissed: true });
+    },
+    markChapterRead: (chapterId) => {
+      const { readChapterIds } = get().progress;
+      if (readChapterIds.includes(chapterId)) return;
+      void get().updateProgress({ readChapterIds: [...readChapterIds, chapterId] });
     },
   }));
 }

@@ -8,6 +8,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { TextButton } from '../../components/TextButton';
 import { searchAtlasEntries } from '../../features/atlas/atlasEntries';
 import { AtlasList } from '../../features/atlas/AtlasList';
+import { HandbookSection } from '../handbook/HandbookSection';
 import type { AtlasScreenProps } from '../navigation/routes';
 
 export function AtlasScreen({ navigation }: AtlasScreenProps<'Atlas'>): ReactNode {
@@ -22,6 +23,7 @@ export function AtlasScreen({ navigation }: AtlasScreenProps<'Atlas'>): ReactNod
       <SearchBar label="Search dresses, grits and tools" query={query} onQueryChange={setQuery} />
       <ScrollPage keyboardDismissMode="on-drag">
         <PageContent>
+          <HandbookSection navigation={navigation} isHidden={query.trim() !== ''} />
           <AtlasList
             visibleEntries={entries}
             onEntryPress={(entryId) => navigation.navigate('AtlasEntry', { entryId })}

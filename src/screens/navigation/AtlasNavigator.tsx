@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { AtlasEntryScreen, getAtlasEntryOptions } from '../atlas/AtlasEntryScreen';
 import { AtlasScreen } from '../atlas/AtlasScreen';
 import { GlossaryScreen } from '../atlas/GlossaryScreen';
+import { ChapterScreen, getChapterOptions } from '../handbook/ChapterScreen';
+import { HandbookScreen } from '../handbook/HandbookScreen';
 import type { AtlasParamList } from './routes';
 import { useStackOptions } from './stackOptions';
 
@@ -15,6 +17,12 @@ export function AtlasNavigator(): ReactNode {
       <Stack.Screen name="Atlas" component={AtlasScreen} options={{ headerShown: false }} />
       <Stack.Screen name="AtlasEntry" component={AtlasEntryScreen} options={getAtlasEntryOptions} />
       <Stack.Screen name="Glossary" component={GlossaryScreen} />
+      <Stack.Screen
+        name="Handbook"
+        component={HandbookScreen}
+        options={{ title: 'The Handbook' }}
+      />
+      <Stack.Screen name="Chapter" component={ChapterScreen} options={getChapterOptions} />
     </Stack.Navigator>
   );
 }
