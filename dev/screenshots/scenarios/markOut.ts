@@ -2,6 +2,7 @@ import type { Locator } from 'playwright-core';
 
 import { LARGEST_DESIGN_PARAMS } from '../../../test/builders/designs';
 import { pressButton, selectOption } from '../../automation/pageActions';
+import { dismissWelcomeLink } from '../dismissWelcomeLink';
 import type { Scenario } from '../Scenario';
 
 async function scrollToTop(locator: Locator): Promise<void> {
@@ -52,4 +53,4 @@ const scenarios: Scenario[] = [
   },
 ];
 
-export default scenarios;
+export default scenarios.map(dismissWelcomeLink);
