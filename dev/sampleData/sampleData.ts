@@ -1,3 +1,4 @@
+import { SAMPLE_ATTEMPTS } from './sampleAttempts';
 import { SAMPLE_DESIGNS } from './sampleDesigns';
 import { SAMPLE_ENTRIES } from './sampleEntries';
 import { SAMPLE_PROOFS } from './sampleProofs';
@@ -11,4 +12,5 @@ export const SAMPLE_DATA = {
   millingSessions: SAMPLE_MILLING_SESSIONS,
   logEntries: SAMPLE_ENTRIES,
   proofSessions: SAMPLE_PROOFS,
+  testAttempts: SAMPLE_ATTEMPTS,
 };

@@ -1,9 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { addStone, startEntry } from '../flows/log';
+import { installFakeTimers } from '../flows/proof';
+import { completeTest } from '../flows/quiz';
 import { saveDesign } from '../flows/saveDesign';
 import { renderApp, restartApp } from '../renderApp';
 import { openTab, pressButton } from '../userActions';
+
+installFakeTimers();
 
 describe('after a restart', () => {
   beforeEach(async () => {
@@ -14,6 +18,8 @@ describe('after a restart', () => {
     await pressButton('Save');
     await pressButton('Stones');
     await addStone('Barley runner', '54');
+    await openTab('Test');
+    await completeTest(['thrift']);
     await restartApp(services);
   });
 
@@ -34,5 +40,11 @@ describe('after a restart', () => {
     await openTab('Log');
 
     expect(screen.getByRole('button', { name: /^Wheat runner,/ })).toBeOnTheScreen();
+  });
+
+  test('the test attempt is listed', async () => {
+    await openTab('Test');
+
+    expect(screen.getByRole('button', { name: /^15 out of 16,/ })).toBeOnTheScreen();
   });
 });

@@ -70,7 +70,7 @@ describe('the review of a stored attempt', () => {
 
     await pressButton('Open on the Bench');
 
-    expect(screen.getByRole('heading', { name: 'Bench' })).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', { name: 'Harps' })).toBeOnTheScreen();
   });
 
   test('"Try again" starts a new attempt', async () => {
@@ -93,6 +93,6 @@ describe('full marks', () => {
   test('links to the Bench', async () => {
     await pressButton(/^Put it to work/);
 
-    expect(screen.getByRole('heading', { name: 'Bench' })).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', { name: 'Harps' })).toBeOnTheScreen();
   });
 });
