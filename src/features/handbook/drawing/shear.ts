@@ -4,7 +4,8 @@ import { createFillPaint, createStrokePaint } from '../../../components/drawing/
 import { convertToDegrees, createIndexes } from '../../../shared/math';
 import type { Illustration } from '../../atlas/drawing/illustration';
 import { createRandomGenerator } from '../../atlas/drawing/random';
-import { paintTransformed } from '../../atlas/drawing/shapes';
+import { createRectangle, paintClipped, paintTransformed } from '../../atlas/drawing/shapes';
+import { cachePainter } from './cachePainter';
 import { interpolateKeyframes } from './interpolateKeyframes';
 import { paintArrow } from './paintArrow';
 import {
@@ -17,7 +18,7 @@ import {
   MAX_EDGE_OFFSET,
   STONE_GAP,
 } from './shearMotion';
-import { paintPairSection } from './stoneSection';
+import { createPairPainter } from './stoneSection';
 import {
   BRAN_COLOR,
   FLOUR_COLOR,
@@ -48,23 +49,19 @@ const PROFILE = [
   ...buildCrackedLand(6, 37),
 ];
 
-/** Scatters flour and bran between the two halves of the grain, which are at startX and endX. */
-function paintMeal(canvas: SkCanvas, startX: number, endX: number): void {
+const paintPair = createPairPainter(PROFILE);
+
+/** Paints flour and bran in the gap between the lands, centered on the origin. */
+const paintMeal = cachePainter((canvas) => {
   const getRandom = createRandomGenerator(7);
-  const width = endX - startX;
-  const maxRadius = interpolateKeyframes(width, [10, 2.2], [MAX_EDGE_OFFSET, 1.6]);
   const flour = Skia.PathBuilder.Make();
   const bran = Skia.PathBuilder.Make();
-  for (let index = 1; index <= width * 1.5; index += 1) {
-    const x = startX + width * getRandom(0, 1);
-    const y = GAP_CENTER_Y + getRandom(-4.4, 4.8);
-    flour.addCircle(x, y, maxRadius * getRandom(0.4, 1));
-    if (index % 24 === 0)
-      bran.moveTo(x - 5, GAP_CENTER_Y + 1).quadTo(x, y - 1, x + 5, GAP_CENTER_Y);
-  }
+  for (let x = -60; x < 60; x += 0.6) flour.addCircle(x, getRandom(-4.4, 4.8), getRandom(0.6, 1.7));
+  for (const x of [-48, -27, -11, 14, 36])
+    bran.moveTo(x - 5, 1).quadTo(x, getRandom(-5, 4), x + 5, 0);
   canvas.drawPath(flour.detach(), createFillPaint(FLOUR_COLOR));
   canvas.drawPath(bran.detach(), createStrokePaint(BRAN_COLOR, 2));
-}
+});
 
 function paintGrain(canvas: SkCanvas, edgeOffset: number): void {
   const { x, y, thickness } = calculateGrainPose(edgeOffset, GRAIN_THICKNESS);
@@ -90,7 +87,14 @@ function paintGrain(canvas: SkCanvas, edgeOffset: number): void {
   paintTransformed(canvas, { ...half, x: oppositeX, y: 2 * GAP_CENTER_Y - y }, () =>
     paintRightGrainHalf(canvas),
   );
-  paintMeal(canvas, x, oppositeX);
+  paintClipped(
+    canvas,
+    createRectangle(x, GAP_CENTER_Y - STONE_GAP, oppositeX - x, 2 * STONE_GAP),
+    () =>
+      paintTransformed(canvas, { x: (x + oppositeX) / 2, y: GAP_CENTER_Y }, () =>
+        paintMeal(canvas),
+      ),
+  );
 }
 
 /** Draws one furrow of the runner passing one of the bed. progress is from 0 to 1. */
@@ -101,9 +105,7 @@ export function createShearIllustration(progress: number): Illustration {
   return {
     thumbnailCrop: { x: 32, y: 66, size: 170 },
     paintSubject: (canvas) => {
-      paintPairSection(canvas, PROFILE, { bed: BED_FEATHER_EDGE, runner }, () =>
-        paintGrain(canvas, edgeOffset),
-      );
+      paintPair(canvas, { bed: BED_FEATHER_EDGE, runner }, () => paintGrain(canvas, edgeOffset));
       paintArrow(canvas, [
         { x: 74, y: 28 },
         { x: 136, y: 28 },

@@ -1,4 +1,5 @@
 import {
+  ClipOp,
   FilterMode,
   TileMode,
   type SkCanvas,
@@ -42,45 +43,79 @@ function createBurrPainter(magnification: number): Painter {
 const paintBurr = createBurrPainter(1);
 const paintMagnifiedBurr = createBurrPainter(1.9);
 
+function paintEdgeHighlight(canvas: SkCanvas, outline: SkPath): void {
+  canvas.drawPath(outline, createStrokePaint('#FFFBEF', 1.8, 0.55));
+}
+
 /** Fills outline with French burr, shaded by shadeColors from top to bottom. */
 export function paintStoneSection(
   canvas: SkCanvas,
   outline: SkPath,
   shadeColors: readonly string[],
-  paintTexture = paintBurr,
 ): void {
   paintClipped(canvas, outline, () => {
-    paintTexture(canvas);
+    paintBurr(canvas);
     fillDown(canvas, outline, shadeColors);
-    canvas.drawPath(outline, createStrokePaint('#FFFBEF', 1.8, 0.55));
+    paintEdgeHighlight(canvas, outline);
   });
 }
 
+type PairPainter = (
+  canvas: SkCanvas,
+  origins: { bed: SkPoint; runner: SkPoint },
+  paintContents: () => void,
+) => void;
+
+/** Paints unbounded stone, shaded by shadeColors from its face at y = 0 to SECTION_THICKNESS. */
+function createSlabPainter(shadeColors: readonly string[]): Painter {
+  return cachePainter((canvas) => {
+    paintMagnifiedBurr(canvas);
+    fillDown(
+      canvas,
+      createRectangle(-DESIGN_BOX.width, 0, 2 * DESIGN_BOX.width, SECTION_THICKNESS),
+      shadeColors,
+    );
+  });
+}
+
+const paintBedSlab = createSlabPainter(['#2A1E0C24', '#2A1E0C48', '#140E06A8']);
+const paintRunnerSlab = createSlabPainter(['#2A1E0C4A', '#2A1E0C10', '#FFFAEE30']);
+const paintCavity = cachePainter((canvas) =>
+  fillDown(canvas, createRectangle(0, 92, DESIGN_BOX.width, 120), [
+    '#070605',
+    '#17130E',
+    '#30281D',
+  ]),
+);
+
 /**
- * Paints a magnified section through both stones, with paintContents in the gap between them.
+ * Returns a painter of a magnified section through both stones, with paintContents in the gap.
  * profile is the face of the bed stone from left to right, with y as depth. The runner has the
  * same profile rotated by 180°.
  */
-export function paintPairSection(
-  canvas: SkCanvas,
-  profile: SkPoint[],
-  origins: { bed: SkPoint; runner: SkPoint },
-  paintContents: () => void,
-): void {
+export function createPairPainter(profile: SkPoint[]): PairPainter {
   const xValues = profile.map(({ x }) => x);
   const outline = createPolygon([
     ...profile,
     { x: Math.max(...xValues), y: SECTION_THICKNESS },
     { x: Math.min(...xValues), y: SECTION_THICKNESS },
   ]);
-  const cavity = createRectangle(0, origins.bed.y - 64, DESIGN_BOX.width, 120);
 
-  fillDown(canvas, cavity, ['#070605', '#17130E', '#30281D']);
-  paintContents();
-  paintTransformed(canvas, origins.bed, () =>
-    paintStoneSection(canvas, outline, ['#2A1E0C24', '#2A1E0C48', '#140E06A8'], paintMagnifiedBurr),
-  );
-  paintTransformed(canvas, { ...origins.runner, angleDeg: 180 }, () =>
-    paintStoneSection(canvas, outline, ['#2A1E0C4A', '#2A1E0C10', '#FFFAEE30'], paintMagnifiedBurr),
-  );
+  function createStonePainter(paintSlab: Painter): Painter {
+    return cachePainter((canvas) => {
+      canvas.clipPath(outline, ClipOp.Intersect, true);
+      paintSlab(canvas);
+      paintEdgeHighlight(canvas, outline);
+    });
+  }
+
+  const paintBed = createStonePainter(paintBedSlab);
+  const paintRunner = createStonePainter(paintRunnerSlab);
+
+  return (canvas, { bed, runner }, paintContents) => {
+    paintCavity(canvas);
+    paintContents();
+    paintTransformed(canvas, bed, () => paintBed(canvas));
+    paintTransformed(canvas, { ...runner, angleDeg: 180 }, () => paintRunner(canvas));
+  };
 }

@@ -5,16 +5,25 @@ import { createIndexes } from '../../../shared/math';
 import type { Illustration } from '../../atlas/drawing/illustration';
 import { createRandomGenerator } from '../../atlas/drawing/random';
 import { createBlurPaint } from '../../atlas/drawing/shading';
-import { createEllipse } from '../../atlas/drawing/shapes';
+import {
+  createEllipse,
+  createRectangle,
+  paintClipped,
+  paintTransformed,
+} from '../../atlas/drawing/shapes';
+import { cachePainter } from './cachePainter';
 import { interpolateKeyframes } from './interpolateKeyframes';
 import { paintArrow } from './paintArrow';
-import { paintPairSection } from './stoneSection';
+import { createPairPainter } from './stoneSection';
 import { BRAN_COLOR, FLOUR_COLOR } from './wheatGrain';
 
 const CRACK_DEPTH = 10;
 const CRACK_SPACING = 17;
 const BED_ORIGIN = { x: 100, y: 156 };
 const RUNNER_EDGE_X = 280;
+const CONTACT_WIDTH = RUNNER_EDGE_X - BED_ORIGIN.x;
+const CONTACT_CENTER_X = BED_ORIGIN.x + CONTACT_WIDTH / 2;
+const SHARP_GAP = 15;
 const PARTICLE_COUNT = 130;
 
 const LABEL_TEXTS = [
@@ -57,37 +66,46 @@ function buildWornProfile(wear: number): SkPoint[] {
   });
 }
 
-/** Sharp stones cut separate specks; dull stones flatten them into flakes. */
-function paintMeal(canvas: SkCanvas, wear: number, centerY: number, gap: number): void {
+/** Paints specks of flour and bran in a gap of SHARP_GAP, centered on the origin. */
+const paintSpecks = cachePainter((canvas) => {
   const getRandom = createRandomGenerator(11);
   const flour = Skia.PathBuilder.Make();
   const bran = Skia.PathBuilder.Make();
   for (const index of createIndexes(PARTICLE_COUNT)) {
     const isBran = index % 12 === 0;
-    const height = getRandom(1.4, 3.6) * (1 - 0.3 * wear);
-    const width = isBran ? 8 + 10 * wear : height * (1 + 5 * wear ** 2);
-    const x = getRandom(BED_ORIGIN.x, RUNNER_EDGE_X) - width / 2;
-    const y = centerY + gap * getRandom(-0.42, 0.46) - height / 2;
-    (isBran ? bran : flour).addOval({ x, y, width, height });
+    const height = getRandom(1.6, 3.6);
+    const x = CONTACT_WIDTH * (index / PARTICLE_COUNT - 0.5);
+    const y = SHARP_GAP * getRandom(-0.42, 0.46) - height / 2;
+    (isBran ? bran : flour).addOval({ x, y, width: isBran ? 8 : height, height });
   }
-  const flourPath = flour.detach();
-  canvas.drawPath(flourPath, createFillPaint(FLOUR_COLOR));
-  canvas.drawPath(flourPath, createFillPaint('#F2C777', wear ** 2));
+  canvas.drawPath(flour.detach(), createFillPaint(FLOUR_COLOR));
   canvas.drawPath(bran.detach(), createFillPaint(BRAN_COLOR));
+});
+
+/** The specks are flattened into flakes as gap closes. */
+function paintMeal(canvas: SkCanvas, centerY: number, gap: number): void {
+  const contact = createRectangle(BED_ORIGIN.x, centerY - gap, CONTACT_WIDTH, 2 * gap);
+  const scaleY = gap / SHARP_GAP;
+  paintClipped(canvas, contact, () =>
+    paintTransformed(
+      canvas,
+      { x: CONTACT_CENTER_X, y: centerY, scale: scaleY ** -1.5, scaleY },
+      () => paintSpecks(canvas),
+    ),
+  );
 }
 
 function paintHeat(canvas: SkCanvas, wear: number, centerY: number): void {
   const heat = interpolateKeyframes(wear, [0.3, 0], [1, 1]);
-  const centerX = (BED_ORIGIN.x + RUNNER_EDGE_X) / 2;
   canvas.drawPath(
-    createEllipse(centerX, centerY, 100, 24),
+    createEllipse(CONTACT_CENTER_X, centerY, 100, 24),
     createBlurPaint('#D8480F', 15, 0.55 * heat),
   );
 }
 
 /** Draws a land of each stone. wear is 0 for a new dress and 1 for a dull one. */
 export function createWearIllustration(wear: number): Illustration {
-  const gap = interpolateKeyframes(wear, [0.2, 15], [1, 7]);
+  const gap = interpolateKeyframes(wear, [0.2, SHARP_GAP], [1, 7]);
   const faceY = BED_ORIGIN.y + wear * CRACK_DEPTH;
   const centerY = faceY - gap / 2;
   const runner = { x: RUNNER_EDGE_X, y: faceY - gap + wear * CRACK_DEPTH };
@@ -96,9 +114,8 @@ export function createWearIllustration(wear: number): Illustration {
   return {
     thumbnailCrop: { x: 60, y: 80, size: 166 },
     paintSubject: (canvas) => {
-      paintPairSection(canvas, buildWornProfile(wear), { bed: BED_ORIGIN, runner }, () =>
-        paintMeal(canvas, wear, centerY, gap),
-      );
+      const paintPair = createPairPainter(buildWornProfile(wear));
+      paintPair(canvas, { bed: BED_ORIGIN, runner }, () => paintMeal(canvas, centerY, gap));
       paintHeat(canvas, wear, centerY);
       for (const x of [160, 190, 220])
         paintArrow(canvas, [

@@ -28,8 +28,9 @@ export function FigureDrawing({
       height={Math.floor(DESIGN_BOX.height * scale)}
       paintCanvas={(canvas) => paintIllustration(canvas, illustration, width)}
     >
-      {illustration.labels.map(({ text, x, y, anchor }) => (
-        <DrawingLabel key={text} text={text} x={x * scale} y={y * scale} anchor={anchor} />
+      {/* Keyed by index, so that a label whose text changes during a drag is not remounted. */}
+      {illustration.labels.map(({ text, x, y, anchor }, index) => (
+        <DrawingLabel key={index} text={text} x={x * scale} y={y * scale} anchor={anchor} />
       ))}
       {children}
     </Drawing>
