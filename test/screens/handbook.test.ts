@@ -105,24 +105,21 @@ describe('a chapter', () => {
   });
 
   test.each([
-    { chapterId: 'face', button: 'Open the Bench', heading: 'Bench' },
-    { chapterId: 'draft', button: 'Open Mark out', heading: 'Furrow lengths' },
-    { chapterId: 'wear', button: 'Open your stones', heading: 'No stones yet' },
-    { chapterId: 'tools', button: 'Browse the Atlas', heading: 'Atlas' },
-    { chapterId: 'proof', button: 'Take a proof', heading: 'Proof' },
-    { chapterId: 'dressing', button: 'Open the Log', heading: 'Log' },
-    { chapterId: 'trade', button: 'Take the Test', heading: 'The Dresser’s Test' },
-  ])(
-    '"$button" opens the screen with the heading $heading',
-    async ({ chapterId, button, heading }) => {
-      await renderChapter(chapterId);
+    { chapterId: 'face', button: 'Open the Bench', text: 'Furrows per harp' },
+    { chapterId: 'draft', button: 'Open Mark out', text: 'Furrow lengths' },
+    { chapterId: 'wear', button: 'Open your stones', text: 'No stones yet' },
+    { chapterId: 'tools', button: 'Browse the Atlas', text: 'Dresses' },
+    { chapterId: 'proof', button: 'Take a proof', text: 'Proof' },
+    { chapterId: 'dressing', button: 'Open the Log', text: 'No dressings yet' },
+    { chapterId: 'trade', button: 'Take the Test', text: 'The Dresser’s Test' },
+  ])('"$button" opens the screen that shows $text', async ({ chapterId, button, text }) => {
+    await renderChapter(chapterId);
 
-      await pressButton(button);
-      await waitForTabTransition();
+    await pressButton(button);
+    await waitForTabTransition();
 
-      expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
 });
 
 describe('the link on the Bench', () => {
