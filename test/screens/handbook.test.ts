@@ -109,7 +109,7 @@ describe('a chapter', () => {
     { chapterId: 'draft', button: 'Open Mark out', text: 'Furrow lengths' },
     { chapterId: 'wear', button: 'Open your stones', text: 'No stones yet' },
     { chapterId: 'tools', button: 'Browse the Atlas', text: 'Dresses' },
-    { chapterId: 'proof', button: 'Take a proof', text: 'Proof' },
+    { chapterId: 'proof', button: 'Take a proof', text: 'Record reading' },
     { chapterId: 'dressing', button: 'Open the Log', text: 'No dressings yet' },
     { chapterId: 'trade', button: 'Take the Test', text: 'The Dresser’s Test' },
   ])('"$button" opens the screen that shows $text', async ({ chapterId, button, text }) => {
