@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createNameKey } from '../src/features/bench/uniqueName';
+import { createNameKey } from '../src/shared/text';
 import { nameSchema } from '../src/shared/schemas';
 import { validDesignParamsArbitrary } from './arbitraries';
 import { buildDesign } from './builders/designs';

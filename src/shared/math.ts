@@ -1,15 +1,17 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
 export function convertToRadians(angleDeg: number): number {
-  'worklet';
   return (angleDeg * Math.PI) / 180;
 }
 
 export function convertToDegrees(angleRad: number): number {
-  'worklet';
   return (angleRad * 180) / Math.PI;
 }
 
 export function clampValue(value: number, min: number, max: number): number {
-  'worklet';
   return Math.min(Math.max(value, min), max);
 }
 

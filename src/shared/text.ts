@@ -38,3 +38,8 @@ export function createSearch<T>(
       .map(({ record }) => record);
   };
 }
+
+/** Two names are equal for the user if their keys are equal: case and stray spaces are ignored. */
+export function createNameKey(name: string): string {
+  return name.normalize().trim().replace(/\s+/g, ' ').replaceAll('’', "'").toLowerCase();
+}

@@ -1,11 +1,8 @@
+import type { Point } from '../../shared/math';
 import type { DesignParams } from './designParams';
 import { buildHarpGeometry, type Furrow } from './geometry';
 
-/** Inches from the center, seen from above the mill, with y up. */
-export interface Point {
-  x: number;
-  y: number;
-}
+// Points are in inches from the center, seen from above the mill, with y up.
 
 /** A bed stone and its runner, as plain data that can be copied to the UI thread. */
 export interface StonePair {

@@ -16,7 +16,8 @@ import {
   paintVial,
   paintVialScale,
 } from './drawing/paintVial';
-import { BUBBLE_RADIUS, type Point } from './faceLayout';
+import { BUBBLE_RADIUS } from './faceLayout';
+import type { Point } from '../../shared/math';
 import type { Level } from './level';
 import { STATUS_DISPLAYS } from './levelText';
 import { FLAT_LIMIT_DEG, NEAR_LIMIT_DEG } from './tilt';

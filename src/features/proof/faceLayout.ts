@@ -1,11 +1,6 @@
-import { convertToRadians } from '../../shared/math';
+import { convertToRadians, type Point } from '../../shared/math';
 import { getBearingDeg, type Position } from './proofSession';
 import { NEAR_LIMIT_DEG, type Tilt } from './tilt';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 export const MARKER_SIZE = 48;
 

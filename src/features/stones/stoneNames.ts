@@ -1,10 +1,7 @@
+import { createNameKey } from '../../shared/text';
 import type { Stone } from './stone';
 
 const nameCollator = new Intl.Collator('en-GB', { numeric: true });
-
-function normalizeName(name: string): string {
-  return name.normalize().trim().replace(/\s+/g, ' ').replaceAll('’', "'").toLowerCase();
-}
 
 export function sortStonesByName(stones: readonly Stone[]): Stone[] {
   return [...stones].sort((first, second) => nameCollator.compare(first.name, second.name));
@@ -12,8 +9,8 @@ export function sortStonesByName(stones: readonly Stone[]): Stone[] {
 
 /** Ignores letter case and stray spaces. Names are not unique: a pair can share one. */
 export function filterStonesByName(stones: readonly Stone[], name: string): Stone[] {
-  const normalizedName = normalizeName(name);
-  return stones.filter((stone) => normalizeName(stone.name) === normalizedName);
+  const nameKey = createNameKey(name);
+  return stones.filter((stone) => createNameKey(stone.name) === nameKey);
 }
 
 /** Returns the id of the one stone with name. Among several, only selectedId is unambiguous. */

@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { calculateBubbleOffset, type Point } from '../../features/proof/faceLayout';
+import { calculateBubbleOffset } from '../../features/proof/faceLayout';
+import type { Point } from '../../shared/math';
 import { createLevel, type Level } from '../../features/proof/level';
 import type { ReadingFailure } from '../../features/proof/levelText';
 import type { Tilt } from '../../features/proof/tilt';

@@ -6,7 +6,7 @@ import {
   createStrokePaint,
 } from '../../../components/drawing/paints';
 import { DARK_COLORS } from '../../../shared/theme/colors';
-import type { Point } from '../faceLayout';
+import type { Point } from '../../../shared/math';
 
 const WIDTH_FRACTION = 0.48;
 
