@@ -8,7 +8,7 @@ function createLengthArbitrary(range) {
   return fc.integer({ min: range.min * 80, max: range.max * 80 }).map((count) => count / 80);
 }
 
-export const designParamsArbitrary = fc.record(
+const designParamsArbitrary = fc.record(
   {
     stoneType: fc.constantFrom(...stoneTypeSchema.options),
     diameterIn: createLengthArbitrary(DESIGN_RANGES.diameterIn),

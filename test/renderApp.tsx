@@ -1,5 +1,4 @@
 import { render, screen } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
@@ -9,9 +8,6 @@ const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
-
-// The preset ends each native animation on a timer, which updates the tab navigator outside act.
-NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => undefined);
 
 /** Renders the real App with services, and waits for its first screen. */
 export async function renderAppWithServices(services) {

@@ -1,8 +1,10 @@
 import { configure } from '@testing-library/react-native';
 import { configureGlobal } from 'fast-check';
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { trackAppStateListeners } from './appState';
+import { setWindowMetrics } from './windowMetrics';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -28,6 +30,18 @@ jest.mock(
   '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
   () => ({}),
 );
+
+// The package imports every sensor, and jest-expo has no mock of Android's light sensor.
+jest.mock('expo-sensors', () => ({
+  Accelerometer: { addListener: jest.fn(), setUpdateInterval: jest.fn() },
+}));
+jest.mock('expo-file-system', () => jest.requireActual('./mockFileSystem'));
+
+// The preset ends each native animation on a timer, which updates the tab navigator outside act.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => undefined);
+
+// The preset's window has a font scale of 2, which would select the large text layouts.
+beforeEach(() => setWindowMetrics());
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

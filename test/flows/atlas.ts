@@ -1,22 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../renderApp';
-import { enterText, openTab, pressButton } from '../userActions';
-
-/** BottomTabView sets state 32 ms after a tab change, and that update must happen inside act. */
-async function waitForTabTransition() {
-  await act(() => new Promise((resolve) => setTimeout(resolve, 80)));
-}
+import { enterText, openTab } from '../userActions';
 
 export async function renderAtlas(storedValues = {}) {
   await renderApp(storedValues);
   await openTab('Atlas');
-  await waitForTabTransition();
-}
-
-export async function openPresetOnBench() {
-  await pressButton('Open on the Bench');
-  await waitForTabTransition();
 }
 
 export async function searchAtlas(query) {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../userActions';
 import { renderAtlas } from './atlas';
@@ -24,9 +24,4 @@ export async function scrollToChapterEnding() {
   await fireEvent.scroll(screen.getByTestId('Chapter scroll view'), {
     nativeEvent: { contentOffset: { y: 3100 } },
   });
-}
-
-/** BottomTabView sets state 32 ms after a tab change, and that update must happen inside act. */
-export async function waitForTabTransition() {
-  await act(() => new Promise((resolve) => setTimeout(resolve, 80)));
 }

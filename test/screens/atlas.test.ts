@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDesignParams } from '../builders/designs';
-import { listEntryTitles, openPresetOnBench, renderAtlas, searchAtlas } from '../flows/atlas';
+import { listEntryTitles, renderAtlas, searchAtlas } from '../flows/atlas';
 import { pressButton } from '../userActions';
 
 const getHarpsInput = () => screen.getByRole('adjustable', { name: 'Harps' });
@@ -73,7 +73,7 @@ test('opens a preset on the Bench', async () => {
   await renderAtlas();
   await pressButton(/^Two-furrow dress,/);
 
-  await openPresetOnBench();
+  await pressButton('Open on the Bench');
 
   expect(getHarpsInput()).toHaveAccessibilityValue({ text: '14' });
 });
@@ -81,7 +81,7 @@ test('opens a preset on the Bench', async () => {
 test('undo restores the unsaved design that a preset replaced', async () => {
   await renderAtlas({ currentDesign: buildDesignParams({ harps: 11 }) });
   await pressButton(/^Two-furrow dress,/);
-  await openPresetOnBench();
+  await pressButton('Open on the Bench');
 
   await pressButton('Undo');
 

@@ -4,13 +4,9 @@ import { Platform } from 'react-native';
 import { buildBackupText } from '../builders/backups';
 import { buildLogEntry } from '../builders/logEntries';
 import { buildMillingSession, buildStone } from '../builders/stones';
+import { openSettings } from '../flows/settings';
 import { renderApp, restartApp } from '../renderApp';
 import { openTab, pressButton } from '../userActions';
-
-async function openSettings() {
-  await openTab('Log');
-  await pressButton('Settings');
-}
 
 async function renderSettings(storedValues) {
   const services = await renderApp(storedValues);

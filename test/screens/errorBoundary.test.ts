@@ -22,6 +22,6 @@ describe('an error during rendering', () => {
   test('is cleared by returning to the Bench', async () => {
     await pressButton('Back to the Bench');
 
-    expect(screen.getByRole('heading', { name: 'Bench' })).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', { name: 'Harps' })).toBeOnTheScreen();
   });
 });

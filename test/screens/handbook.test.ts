@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listEntryTitles, renderAtlas, searchAtlas } from '../flows/atlas';
-import { renderChapter, scrollToChapterEnding, waitForTabTransition } from '../flows/handbook';
+import { renderChapter, scrollToChapterEnding } from '../flows/handbook';
 import { renderApp, restartApp } from '../renderApp';
 import { openTab, pressButton } from '../userActions';
 
@@ -9,7 +9,6 @@ const queryWelcomeLink = () => screen.queryByRole('link', { name: /^New to this/
 
 async function followWelcomeLink() {
   await fireEvent.press(queryWelcomeLink());
-  await waitForTabTransition();
 }
 
 describe('the Handbook card', () => {
@@ -34,7 +33,6 @@ describe('the Handbook card', () => {
 
     await restartApp(services);
     await openTab('Atlas');
-    await waitForTabTransition();
 
     expect(
       screen.getByRole('button', { name: /Continue: Reading a stone’s face/ }),
@@ -116,7 +114,6 @@ describe('a chapter', () => {
     await renderChapter(chapterId);
 
     await pressButton(button);
-    await waitForTabTransition();
 
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
@@ -136,7 +133,6 @@ describe('the link on the Bench', () => {
     await followWelcomeLink();
 
     await openTab('Atlas');
-    await waitForTabTransition();
 
     expect(listEntryTitles()).toHaveLength(16);
   });

@@ -116,7 +116,7 @@ test('declining to restart the readings stays on the proof', async () => {
 });
 
 describe('in Settings', () => {
-  async function openSettings(storedValues) {
+  async function renderSettings(storedValues) {
     const services = await renderLog(storedValues);
     await pressButton('Settings');
     return services;
@@ -124,7 +124,7 @@ describe('in Settings', () => {
 
   test('calibrating shows its date', async () => {
     jest.setSystemTime(new Date(2026, 4, 4, 12));
-    await openSettings({});
+    await renderSettings({});
 
     await pressButton('Calibrate the level, Not calibrated');
     await completeCalibration();
@@ -136,7 +136,7 @@ describe('in Settings', () => {
     { name: 'a confirmed reset removes', isConfirmed: true, expected: null },
     { name: 'a canceled reset keeps', isConfirmed: false, expected: buildCalibration() },
   ])('$name the calibration', async ({ isConfirmed, expected }) => {
-    const { confirmAction, storage } = await openSettings({ calibration: buildCalibration() });
+    const { confirmAction, storage } = await renderSettings({ calibration: buildCalibration() });
     confirmAction.mockResolvedValue(isConfirmed);
 
     await pressButton('Reset calibration');
@@ -145,7 +145,7 @@ describe('in Settings', () => {
   });
 
   test('a reset during a proof warns that its readings will be cleared', async () => {
-    const { confirmAction } = await openSettings(partialProof);
+    const { confirmAction } = await renderSettings(partialProof);
 
     await pressButton('Reset calibration');
 

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Dimensions } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { advanceTime, installFakeTimers } from '../flows/proof';
 import { answerQuestions, getDisplayedQuestion, renderTestTab, selectAnswer } from '../flows/quiz';
 import { openTab, pressButton } from '../userActions';
+import { setWindowMetrics } from '../windowMetrics';
 
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 let services;
@@ -76,9 +77,7 @@ describe('answering', () => {
 });
 
 describe('in a window too short for the footer', () => {
-  const initialWindow = Dimensions.get('window');
-  beforeEach(() => act(() => Dimensions.set({ window: { ...initialWindow, height: 640 } })));
-  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+  beforeEach(() => act(() => setWindowMetrics({ height: 640 })));
 
   test('Next still advances', async () => {
     await answerQuestions(1);

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDesignParams } from '../builders/designs';
+import { openSettings } from '../flows/settings';
 import { renderApp, restartApp } from '../renderApp';
-import { adjustInput, openTab, pressButton, selectOption } from '../userActions';
-
-async function openSettings() {
-  await openTab('Log');
-  await pressButton('Settings');
-}
+import { adjustInput, pressButton, selectOption } from '../userActions';
 
 const getInput = (name) => screen.getByRole('adjustable', { name });
 

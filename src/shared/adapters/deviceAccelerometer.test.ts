@@ -9,11 +9,6 @@ const NATIVE_SAMPLES = {
   android: { x: 0.02, y: 0.03, z: 0.99, timestamp: 1.5 },
 };
 
-// The package imports every sensor, and jest-expo has no mock of Android's light sensor.
-jest.mock('expo-sensors', () => ({
-  Accelerometer: { addListener: jest.fn(), setUpdateInterval: jest.fn() },
-}));
-
 const { addListener, setUpdateInterval } = jest.mocked(Accelerometer);
 const removeSubscription = jest.fn();
 addListener.mockReturnValue({ remove: removeSubscription });

@@ -3,8 +3,6 @@ import { Platform } from 'react-native';
 import { Directory, File, fileSystem, PICKED_DIRECTORY_URI } from '../../../test/mockFileSystem';
 import { deviceBackupFiles } from './deviceBackupFiles';
 
-jest.mock('expo-file-system', () => jest.requireActual('../../../test/mockFileSystem'));
-
 const { saveFile, pickFile, readSnapshot, writeSnapshot, archiveSnapshot } = deviceBackupFiles;
 const BACKUP_URI = `${PICKED_DIRECTORY_URI}/backup.json`;
 

@@ -1,0 +1,6 @@
+import { openTab, pressButton } from '../userActions';
+
+export async function openSettings() {
+  await openTab('Log');
+  await pressButton('Settings');
+}
