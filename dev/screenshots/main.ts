@@ -9,6 +9,7 @@ import {
   SMALL_VIEWPORT,
   type PreviewSession,
 } from '../automation/previewSession';
+import { auditAccessibility } from './auditAccessibility';
 import type { Scenario } from './Scenario';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -29,6 +30,7 @@ async function captureSchemes(page: Page, viewport: ViewportSize, fileName: stri
     const directory = `${viewport.width}x${viewport.height}-${colorScheme}`;
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, directory, fileName) });
   }
+  await auditAccessibility(page);
 }
 
 async function runScenario(

@@ -1,13 +1,7 @@
-import type { Locator } from 'playwright-core';
-
 import { LARGEST_DESIGN_PARAMS } from '../../../test/builders/designs';
-import { pressButton, selectOption } from '../../automation/pageActions';
+import { pressButton, scrollToTop, selectOption } from '../../automation/pageActions';
 import { dismissWelcomeLink } from '../dismissWelcomeLink';
 import type { Scenario } from '../Scenario';
-
-async function scrollToTop(locator: Locator): Promise<void> {
-  await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
 
 const scenarios: Scenario[] = [
   {
