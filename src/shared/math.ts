@@ -19,3 +19,7 @@ export function clampValue(value: number, min: number, max: number): number {
 export function createIndexes(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index);
 }
+
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}

@@ -1,4 +1,4 @@
-import { sumValues } from '../../shared/sumValues';
+import { sumValues } from '../../shared/math';
 import { formatCount } from '../../shared/text';
 import type { SingleValues } from './backup';
 import type { FileErrorCode } from './backupFileActions';
