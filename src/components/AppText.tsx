@@ -27,7 +27,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        TEXT_VARIANTS[variant],
+        styles[variant],
         { color: colors[color], textAlign: align },
         isTabular && styles.tabular,
         style,
@@ -38,5 +38,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  ...TEXT_VARIANTS,
   tabular: { fontVariant: ['tabular-nums'] },
 });

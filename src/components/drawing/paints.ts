@@ -22,7 +22,7 @@ export function createFillPaint(source: string | SkShader, opacity = 1): SkPaint
   } else {
     paint.setShader(source);
   }
-  paint.setAlphaf(paint.getAlphaf() * opacity);
+  if (opacity !== 1) paint.setAlphaf(paint.getAlphaf() * opacity);
   return paint;
 }
 

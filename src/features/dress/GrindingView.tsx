@@ -48,6 +48,7 @@ export function GrindingView({
     allowsVerticalScroll,
   });
   const runnerTransform = useDerivedValue(() => [{ rotate: angleRad.get() }]);
+  const runnerLinePoints = useDerivedValue(() => buildRunnerLinePoints(pair));
   const crossings = useDerivedValue(() => calculateCrossings(pair, angleRad.get()));
 
   // Marks shrink as the furrow count grows, so that a dense dress stays legible.
@@ -80,7 +81,7 @@ export function GrindingView({
               <Group transform={runnerTransform}>
                 <Points
                   mode="lines"
-                  points={buildRunnerLinePoints(pair)}
+                  points={runnerLinePoints}
                   color={RUNNER_COLOR}
                   style="stroke"
                   strokeWidth={0.3 * crossingSizeIn}

@@ -43,6 +43,7 @@ function isOnFurrow(furrow: Furrow, xIn: number): boolean {
 
 /** Returns the start and end of each feather edge of the face-down runner, at an angle of 0. */
 export function buildRunnerLinePoints(pair: StonePair): Point[] {
+  'worklet';
   const harpPoints = pair.furrows.flatMap(({ startXIn, endXIn, offsetIn }) => [
     { x: startXIn, y: -offsetIn },
     { x: endXIn, y: -offsetIn },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { HandbookCard } from '../../features/handbook/HandbookCard';
+import { SCREEN_MARGIN } from '../../shared/theme/layout';
 import { useStores } from '../../stores';
 import type { AtlasScreenProps } from '../navigation/routes';
 
@@ -16,7 +17,7 @@ export function HandbookSection({ navigation, isHidden }: HandbookSectionProps):
   const progress = useStore(useStores().reading, (state) => state.progress);
 
   return (
-    <View style={isHidden && styles.hidden}>
+    <View aria-hidden={isHidden} style={isHidden && styles.hidden}>
       <HandbookCard
         progress={progress}
         onContinue={(chapterId) => navigation.navigate('Chapter', { chapterId })}
@@ -27,5 +28,12 @@ export function HandbookSection({ navigation, isHidden }: HandbookSectionProps):
 }
 
 const styles = StyleSheet.create({
-  hidden: { display: 'none' },
+  // display: 'none' would resize the card's canvas, which recreates its surface.
+  hidden: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    opacity: 0,
+    pointerEvents: 'none',
+  },
 });

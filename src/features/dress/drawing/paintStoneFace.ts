@@ -82,8 +82,10 @@ export function paintStoneFace(canvas: SkCanvas, params: DesignParams, size: num
       paintFurrows(harpCanvas, params, geometry, { inchesPerPoint, isDetailed });
     }, harpPath.getBounds());
 
+    const harpPaint = Skia.Paint();
     paintEachHarp(canvas, params.harps, (harpIndex) => {
-      canvas.drawPath(harpPath, createFillPaint(getHarpColor(params, harpIndex)));
+      harpPaint.setColor(Skia.Color(getHarpColor(params, harpIndex)));
+      canvas.drawPath(harpPath, harpPaint);
       canvas.drawPicture(harpCuts);
     });
   });
