@@ -32,8 +32,8 @@ export function GlossaryScreen(): ReactNode {
         // Index keys let a keystroke update the mounted rows instead of replacing them.
         keyExtractor={(_, index) => String(index)}
         strictMode
-        initialNumToRender={6}
-        maxToRenderPerBatch={4}
+        initialNumToRender={5}
+        maxToRenderPerBatch={2}
         windowSize={3}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
