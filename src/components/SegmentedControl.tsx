@@ -73,7 +73,12 @@ export function SegmentedControl<T extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.control + SEGMENT_INSET },
+  track: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADII.control + SEGMENT_INSET,
+  },
   segment: { flexGrow: 1, padding: SEGMENT_INSET },
   equalWidth: { flexBasis: 0 },
   thumb: {

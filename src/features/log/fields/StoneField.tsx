@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { FormTextField } from '../../../components/form/FormTextField';
+import { IconButton } from '../../../components/IconButton';
 import { TextButton } from '../../../components/TextButton';
+import { useIsLargeText } from '../../../shared/theme/layout';
 import { useUnitSystem } from '../../../shared/useUnitSystem';
 import type { Stone } from '../../stones/stone';
 import { resolveStoneId } from '../../stones/stoneNames';
@@ -25,6 +27,7 @@ interface StoneFieldProps {
 
 /** The stone's name. Picking a saved stone, or typing its name, links the entry to it. */
 export function StoneField({ form, stones, onNewStonePress }: StoneFieldProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const unitSystem = useUnitSystem();
   const { field: stoneId } = useController({ control: form.control, name: 'stoneId' });
   const { isSheetOpen, openSheet, closeSheet } = useSheet();
@@ -39,7 +42,13 @@ export function StoneField({ form, stones, onNewStonePress }: StoneFieldProps): 
         placeholder="Name of the stone"
         hint={linkedStone && formatStoneDetails(linkedStone, unitSystem)}
         enterKeyHint="done"
-        trailing={<TextButton label="Saved stones" onPress={openSheet} />}
+        trailing={
+          isLargeText ? (
+            <IconButton label="Saved stones" icon="format-list-bulleted" onPress={openSheet} />
+          ) : (
+            <TextButton label="Saved stones" onPress={openSheet} />
+          )
+        }
         onChangeText={(name) => stoneId.onChange(resolveStoneId(stones, name, stoneId.value))}
       />
       {isSheetOpen && (
