@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../shared/theme/layout';
+import { SPACING } from '../shared/theme/layout';
 
 interface ScreenHeaderProps {
   title: string;

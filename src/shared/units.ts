@@ -32,3 +32,8 @@ export function formatLength(lengthIn: number, unitSystem: UnitSystem): string {
     ? `${formatTapeFraction(lengthIn)} in`
     : `${integerFormat.format(Math.round(convertToMillimeters(lengthIn)))} mm`;
 }
+
+/** Like formatLength, with a no-break space before the unit, for text that wraps. */
+export function formatNonBreakingLength(lengthIn: number, unitSystem: UnitSystem): string {
+  return formatLength(lengthIn, unitSystem).replace(' ', '\u00A0');
+}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listEntryTitles, renderAtlas, searchAtlas } from '../flows/atlas';
 import { renderChapter, scrollToChapterEnding } from '../flows/handbook';
@@ -134,7 +134,8 @@ describe('the link on the Bench', () => {
 
     await openTab('Atlas');
 
-    expect(listEntryTitles()).toHaveLength(16);
+    // The stack pops to its first screen in the frame after a second press on its tab.
+    await waitFor(() => expect(listEntryTitles()).toHaveLength(16));
   });
 
   test('is gone once a chapter has been opened', async () => {

@@ -20,8 +20,10 @@ async function openMarkOut(params = buildDesignParams()) {
 function getMeasurements() {
   return screen
     .getAllByLabelText(/^(Step [24]|Master|Journeyman|Prentice|Fly|Fifth):/)
-    .map(
-      ({ props }) => (props['aria-label'] ?? props.accessibilityLabel).match(/\S+ (in|mm)\b/)[0],
+    .map(({ props }) =>
+      (props['aria-label'] ?? props.accessibilityLabel)
+        .match(/\S+\s(in|mm)\b/)[0]
+        .replace(/\s/, ' '),
     );
 }
 

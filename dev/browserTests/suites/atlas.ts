@@ -19,6 +19,18 @@ const tests: BrowserTest[] = [
       assert.deepEqual(await link.boundingBox(), initialBox);
     },
   },
+  {
+    name: 'atlas: a search scrolls to its first result',
+    runTest: async (page) => {
+      await openTab(page, 'Atlas');
+      await page.getByRole('button', { name: /^Quill stick/ }).scrollIntoViewIfNeeded();
+
+      await page.getByRole('searchbox').fill('r');
+
+      const box = await page.getByRole('button', { name: /^Quarter dress/ }).boundingBox();
+      assert.ok(box && box.y > 150, `The first result is at y = ${String(box?.y)}`);
+    },
+  },
 ];
 
 export default tests;

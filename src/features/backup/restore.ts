@@ -1,6 +1,6 @@
+import { sumValues } from '../../shared/math';
 import { filterNewTexts } from '../../shared/persistence/quarantine';
 import { countBytes, MAX_VALUE_BYTES } from '../../shared/persistence/valueSize';
-import { sumValues } from '../../shared/math';
 import type { BackedUpStores } from './BackedUpStores';
 import { QUARANTINE_KEYS, type Backup } from './backup';
 import { hasChanges, planCollectionMerges, type CollectionMerge } from './planCollectionMerges';

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import type { Point } from '../../shared/math';
 import { DEFAULT_DESIGN_PARAMS } from '../dress/designParams';
 import { StoneFace } from '../dress/StoneFace';
 import { paintDimmedFace } from './drawing/paintFaceMarks';
 import { calculateVialSize } from './faceLayout';
-import type { Point } from '../../shared/math';
 import type { Level } from './level';
 import { PositionMarkers } from './PositionMarkers';
 import type { Position, ProofReading } from './proofSession';

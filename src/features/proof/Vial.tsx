@@ -8,6 +8,7 @@ import { Drawing } from '../../components/drawing/Drawing';
 import { DrawingLabel } from '../../components/drawing/DrawingLabel';
 import { Thumbnail } from '../../components/drawing/Thumbnail';
 import { Icon } from '../../components/Icon';
+import type { Point } from '../../shared/math';
 import { RADII } from '../../shared/theme/layout';
 import { useColors } from '../../shared/theme/useColors';
 import {
@@ -17,7 +18,6 @@ import {
   paintVialScale,
 } from './drawing/paintVial';
 import { BUBBLE_RADIUS } from './faceLayout';
-import type { Point } from '../../shared/math';
 import type { Level } from './level';
 import { STATUS_DISPLAYS } from './levelText';
 import { FLAT_LIMIT_DEG, NEAR_LIMIT_DEG } from './tilt';

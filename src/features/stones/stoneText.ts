@@ -1,4 +1,4 @@
-import { formatLength, type UnitSystem } from '../../shared/units';
+import { formatNonBreakingLength, type UnitSystem } from '../../shared/units';
 import { getGritProfile } from '../dress/gritProfiles';
 import type { Stone } from './stone';
 
@@ -9,6 +9,6 @@ export function formatStoneDetails(stone: Stone, unitSystem: UnitSystem): string
   return [
     ROLE_LABELS[stone.role],
     getGritProfile(stone.stoneType).label,
-    formatLength(stone.diameterIn, unitSystem).replace(' ', '\u00A0'),
+    formatNonBreakingLength(stone.diameterIn, unitSystem),
   ].join(' · ');
 }

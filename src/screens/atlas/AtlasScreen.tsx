@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { NoSearchResults } from '../../components/NoSearchResults';
 import { PageContent } from '../../components/PageContent';
@@ -13,15 +14,25 @@ import type { AtlasScreenProps } from '../navigation/routes';
 
 export function AtlasScreen({ navigation }: AtlasScreenProps<'Atlas'>): ReactNode {
   const [query, setQuery] = useState('');
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const entries = searchAtlasEntries(query);
+
+  function changeQuery(newQuery: string): void {
+    setQuery(newQuery);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <>
       <TabHeader title="Atlas">
         <TextButton label="Glossary" onPress={() => navigation.navigate('Glossary')} />
       </TabHeader>
-      <SearchBar label="Search dresses, grits and tools" query={query} onQueryChange={setQuery} />
-      <ScrollPage keyboardDismissMode="on-drag">
+      <SearchBar
+        label="Search dresses, grits and tools"
+        query={query}
+        onQueryChange={changeQuery}
+      />
+      <ScrollPage ref={scrollViewRef} keyboardDismissMode="on-drag">
         <PageContent>
           <HandbookSection navigation={navigation} isHidden={query.trim() !== ''} />
           <AtlasList

@@ -1,7 +1,3 @@
-import type {
-  NativeStackNavigationOptions,
-  NativeStackScreenProps,
-} from '@react-navigation/native-stack';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -11,30 +7,10 @@ import { IconDisc } from '../../components/IconDisc';
 import { ChapterArticle } from '../../features/handbook/ChapterArticle';
 import { chapterContent, findChapter, getChapterNumber } from '../../features/handbook/chapters';
 import { useStores } from '../../stores';
-import type { AtlasParamList, AtlasScreenProps } from '../navigation/routes';
+import type { AtlasScreenProps } from '../navigation/routes';
+import { ScreenHeader } from '../ScreenHeader';
 import { useIsScreenActive } from '../useIsScreenActive';
 import { createDestinationRoute } from './destinationRoutes';
-
-export function getChapterOptions({
-  navigation,
-  route,
-}: NativeStackScreenProps<AtlasParamList, 'Chapter'>): NativeStackNavigationOptions {
-  const chapter = findChapter(route.params.chapterId);
-  return {
-    title: chapter
-      ? `Chapter ${getChapterNumber(chapter)} of ${chapterContent.records.length}`
-      : 'The Handbook',
-    // From iOS 26 a swipe anywhere goes back, which conflicts with dragging a figure sideways.
-    fullScreenGestureEnabled: false,
-    headerRight: () => (
-      <IconButton
-        label="Contents"
-        icon="format-list-numbered"
-        onPress={() => navigation.popTo('Handbook')}
-      />
-    ),
-  };
-}
 
 export function ChapterScreen({ navigation, route }: AtlasScreenProps<'Chapter'>): ReactNode {
   const { reading } = useStores();
@@ -59,17 +35,28 @@ export function ChapterScreen({ navigation, route }: AtlasScreenProps<'Chapter'>
   }
 
   return (
-    // The key resets the scroll position and the figures when the next chapter opens.
-    <ChapterArticle
-      key={chapter.id}
-      chapter={chapter}
-      isScreenActive={isScreenActive}
-      onEndReached={markChapterRead}
-      onEntryPress={(entryId) => navigation.navigate('AtlasEntry', { entryId })}
-      onChapterPress={(chapterId) => navigation.setParams({ chapterId })}
-      onDestinationPress={(destination) =>
-        navigation.navigate('Tabs', createDestinationRoute(destination))
-      }
-    />
+    <>
+      <ScreenHeader
+        title={`Chapter ${getChapterNumber(chapter)} of ${chapterContent.records.length}`}
+      >
+        <IconButton
+          label="Contents"
+          icon="format-list-numbered"
+          onPress={() => navigation.popTo('Handbook')}
+        />
+      </ScreenHeader>
+      {/* The key resets the scroll position and the figures when the next chapter opens. */}
+      <ChapterArticle
+        key={chapter.id}
+        chapter={chapter}
+        isScreenActive={isScreenActive}
+        onEndReached={markChapterRead}
+        onEntryPress={(entryId) => navigation.navigate('AtlasEntry', { entryId })}
+        onChapterPress={(chapterId) => navigation.setParams({ chapterId })}
+        onDestinationPress={(destination) =>
+          navigation.navigate('Tabs', createDestinationRoute(destination))
+        }
+      />
+    </>
   );
 }

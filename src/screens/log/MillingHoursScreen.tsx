@@ -15,7 +15,7 @@ import { createTimestamp } from '../../shared/dates';
 import { useServices } from '../../shared/services/useServices';
 import { useStores } from '../../stores';
 import type { RootScreenProps } from '../navigation/routes';
-import { ScreenHeader } from './ScreenHeader';
+import { ScreenHeader } from '../ScreenHeader';
 import { useDiscardGuard } from './useDiscardGuard';
 
 export function MillingHoursScreen({

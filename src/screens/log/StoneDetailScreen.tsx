@@ -15,8 +15,8 @@ import { ColorSchemeContext } from '../../shared/theme/useColors';
 import { useStores } from '../../stores';
 import type { LogScreenProps } from '../navigation/routes';
 import { PanelStatusBar } from '../PanelStatusBar';
+import { ScreenHeader } from '../ScreenHeader';
 import { EntryCell } from './EntryCell';
-import { ScreenHeader } from './ScreenHeader';
 import { useStoneHistory } from './useStoneHistory';
 
 export function StoneDetailScreen({ navigation, route }: LogScreenProps<'StoneDetail'>): ReactNode {

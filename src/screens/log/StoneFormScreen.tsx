@@ -19,7 +19,7 @@ import { useServices } from '../../shared/services/useServices';
 import { useUnitSystem } from '../../shared/useUnitSystem';
 import { useStores } from '../../stores';
 import type { RootScreenProps } from '../navigation/routes';
-import { ScreenHeader } from './ScreenHeader';
+import { ScreenHeader } from '../ScreenHeader';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useReturnToLogTab } from './useReturnToLogTab';
 import { useStoneHistory } from './useStoneHistory';

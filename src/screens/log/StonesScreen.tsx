@@ -13,7 +13,7 @@ import { sortStonesByName } from '../../features/stones/stoneNames';
 import { SCREEN_MARGIN, SPACING } from '../../shared/theme/layout';
 import { useStores } from '../../stores';
 import type { LogScreenProps } from '../navigation/routes';
-import { ScreenHeader } from './ScreenHeader';
+import { ScreenHeader } from '../ScreenHeader';
 import { useStoneHistory } from './useStoneHistory';
 
 export function StonesScreen({ navigation }: LogScreenProps<'Stones'>): ReactNode {

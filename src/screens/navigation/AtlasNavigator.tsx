@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { AtlasEntryScreen, getAtlasEntryOptions } from '../atlas/AtlasEntryScreen';
 import { AtlasScreen } from '../atlas/AtlasScreen';
 import { GlossaryScreen } from '../atlas/GlossaryScreen';
-import { ChapterScreen, getChapterOptions } from '../handbook/ChapterScreen';
+import { ChapterScreen } from '../handbook/ChapterScreen';
 import { HandbookScreen } from '../handbook/HandbookScreen';
 import type { AtlasParamList } from './routes';
 import { useStackOptions } from './stackOptions';
@@ -22,7 +22,12 @@ export function AtlasNavigator(): ReactNode {
         component={HandbookScreen}
         options={{ title: 'The Handbook' }}
       />
-      <Stack.Screen name="Chapter" component={ChapterScreen} options={getChapterOptions} />
+      {/* From iOS 26 a swipe anywhere goes back, which conflicts with dragging a figure. */}
+      <Stack.Screen
+        name="Chapter"
+        component={ChapterScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
     </Stack.Navigator>
   );
 }

@@ -3,10 +3,10 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { calculateBubbleOffset } from '../../features/proof/faceLayout';
-import type { Point } from '../../shared/math';
 import { createLevel, type Level } from '../../features/proof/level';
 import type { ReadingFailure } from '../../features/proof/levelText';
 import type { Tilt } from '../../features/proof/tilt';
+import type { Point } from '../../shared/math';
 import { useServices } from '../../shared/services/useServices';
 import { useIsScreenActive } from '../useIsScreenActive';
 import { useKeepAwakeWhileActive } from '../useKeepAwakeWhileActive';

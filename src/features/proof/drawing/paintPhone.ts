@@ -5,8 +5,8 @@ import {
   createPolyline,
   createStrokePaint,
 } from '../../../components/drawing/paints';
-import { DARK_COLORS } from '../../../shared/theme/colors';
 import type { Point } from '../../../shared/math';
+import { DARK_COLORS } from '../../../shared/theme/colors';
 
 const WIDTH_FRACTION = 0.48;
 
