@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { createNameKey } from '../src/shared/text';
 import { nameSchema } from '../src/shared/schemas';
+import { createNameKey } from '../src/shared/text';
 import { validDesignParamsArbitrary } from './arbitraries';
 import { buildDesign } from './builders/designs';
 import { buildLogEntry } from './builders/logEntries';

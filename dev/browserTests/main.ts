@@ -7,7 +7,7 @@ import type { BrowserTest } from './BrowserTest';
 
 const browserTests = prepareRun<BrowserTest>(path.join(__dirname, 'suites'));
 
-void test('gestures', (context) =>
+void test('browser', (context) =>
   runPreviewSession(async (session) => {
     for (const browserTest of browserTests) {
       await context.test(browserTest.name, () => session.runPage(browserTest, browserTest.runTest));

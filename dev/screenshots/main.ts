@@ -28,7 +28,10 @@ async function captureSchemes(page: Page, viewport: ViewportSize, fileName: stri
     await page.emulateMedia({ colorScheme });
     await waitForFrames(page, 3);
     const directory = `${viewport.width}x${viewport.height}-${colorScheme}`;
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, directory, fileName) });
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, directory, fileName),
+      animations: 'disabled',
+    });
   }
   await auditAccessibility(page);
 }
