@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDesign, buildDesignParams } from '../builders/designs';
+import { buildDesign, buildDesignParams, SMALLEST_DESIGN_PARAMS } from '../builders/designs';
 import { saveDesign } from '../flows/saveDesign';
 import { renderApp, restartApp } from '../renderApp';
 import { adjustInput, enterText, pressButton } from '../userActions';
@@ -113,4 +113,18 @@ test('undo restores the unsaved changes that loading replaced', async () => {
   await pressButton('Undo');
 
   expect(getHarpsInput()).toHaveAccessibilityValue({ text: '9' });
+});
+
+test('undo restores the last valid drawing together with invalid inputs', async () => {
+  await renderApp({
+    designs: [wheatDesign],
+    currentDesign: { ...SMALLEST_DESIGN_PARAMS, draftIn: 8.75 },
+  });
+  await adjustInput('Draft', 1);
+  await pressButton('Designs');
+  await pressButton(/^Load Wheat/);
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('img', { name: /6 harps of 2 furrows, 8¾ in draft/ })).toBeOnTheScreen();
 });

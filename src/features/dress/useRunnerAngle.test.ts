@@ -40,3 +40,15 @@ test('causes no React render while playing', async () => {
 
   expect(useCountedHook).not.toHaveBeenCalled();
 });
+
+test('a drag from the top of the stone to its right turns the runner 90° clockwise', async () => {
+  const { result } = await renderHook(() =>
+    useRunnerAngle({ ...PLAYING_OPTIONS, isPlaying: false }),
+  );
+
+  await act(() =>
+    result.current.panGesture.config.onUpdate({ x: 200, y: 100, changeX: 100, changeY: 100 }),
+  );
+
+  expect(result.current.angleRad.get()).toBeCloseTo(0.25 - Math.PI / 2);
+});
