@@ -1,10 +1,10 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 
 import type { ColorName } from '../shared/theme/colors';
+import { IconSet } from '../shared/theme/iconSet';
 import { useColors } from '../shared/theme/useColors';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof IconSet.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -15,5 +15,5 @@ interface IconProps {
 /** Decorative: the enclosing control or the adjacent text carries the accessibility label. */
 export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
   const colors = useColors();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+  return <IconSet aria-hidden name={name} size={size} color={colors[color]} />;
 }

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useStore } from 'zustand';
 
+import { createResolver } from '../../components/form/createResolver';
 import { FormPage } from '../../components/form/FormPage';
 import { TextButton } from '../../components/TextButton';
 import { MillingFields } from '../../features/stones/MillingFields';
@@ -32,7 +32,7 @@ export function MillingHoursScreen({
     createMillingFormValues(stones, sessions, route.params?.stoneId),
   );
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(millingFormSchema),
+    resolver: createResolver(millingFormSchema),
     defaultValues,
   });
   const leaveForm = useDiscardGuard(useFormState({ control }).isDirty);

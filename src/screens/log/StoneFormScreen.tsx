@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
+import { createResolver } from '../../components/form/createResolver';
 import { FormPage } from '../../components/form/FormPage';
 import { TextButton } from '../../components/TextButton';
 import { describeStoneDeletion } from '../../features/log/describeStoneDeletion';
@@ -36,7 +36,7 @@ export function StoneFormScreen({ navigation, route }: RootScreenProps<'StoneFor
     stores.stones.getState().records.find(({ id }) => id === stoneId),
   );
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createStoneFormSchema(unitSystem, savedStone)),
+    resolver: createResolver(createStoneFormSchema(unitSystem, savedStone)),
     defaultValues: savedStone
       ? convertStoneToFormValues(savedStone, unitSystem)
       : createStoneFormValues(route.params?.initialName),

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
+import { createResolver } from '../../components/form/createResolver';
 import { logFormSchema, type LogForm } from '../../features/log/logForm';
 import { useStores } from '../../stores';
 import type { EntryFormSetup } from './createEntryFormSetup';
@@ -13,7 +13,7 @@ export function useEntryForm(setup: EntryFormSetup): {
 } {
   const { entryId, isResumed, initialValues } = setup;
   const { log } = useStores();
-  const form = useForm({ resolver: zodResolver(logFormSchema), defaultValues: initialValues });
+  const form = useForm({ resolver: createResolver(logFormSchema), defaultValues: initialValues });
   const { control, subscribe } = form;
   const { isDirty } = useFormState({ control });
 

@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
@@ -6,6 +5,8 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { SourceSerif4_400Regular } from '@expo-google-fonts/source-serif-4/400Regular';
 import { loadAsync } from 'expo-font';
 import type { TextStyle } from 'react-native';
+
+import { IconSet } from './iconSet';
 
 export const MAX_FONT_SCALE = 2;
 
@@ -16,7 +17,7 @@ export async function loadFonts(): Promise<void> {
     Inter_500Medium,
     Inter_600SemiBold,
     SourceSerif4_400Regular,
-    ...MaterialCommunityIcons.font,
+    ...IconSet.font,
   });
 }
 
