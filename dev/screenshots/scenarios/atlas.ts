@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { atlasContent, CATEGORIES } from '../../../src/features/atlas/atlasEntries';
+import { openAtlas } from '../../automation/atlasActions';
 import { enterText, openTab, pressButton } from '../../automation/pageActions';
 import { LONG_NAME } from '../../sampleData/longText';
 import type { Scenario } from '../Scenario';
@@ -32,11 +33,7 @@ const scenarios: Scenario[] = [
   {
     name: 'atlas-list',
     runSteps: async (page, captureState) => {
-      await openTab(page, 'Atlas');
-      await page
-        .getByRole('button', { name: /^Quill stick/ })
-        .locator('img')
-        .waitFor({ state: 'attached' });
+      await openAtlas(page);
       await captureState('dresses');
       await scrollToHeading(page, 'Grits');
       await captureState('grits');

@@ -1,7 +1,8 @@
 import type { Locator, Page } from 'playwright-core';
 
+import { openAtlas } from '../../automation/atlasActions';
 import { dragStaff, openChapter, openContents } from '../../automation/handbookActions';
-import { dragSlider, openTab, pressButton, selectOption } from '../../automation/pageActions';
+import { dragSlider, pressButton, selectOption } from '../../automation/pageActions';
 import type { Scenario } from '../Scenario';
 
 const READING_PROGRESS = {
@@ -47,11 +48,7 @@ const scenarios: Scenario[] = [
     name: 'handbook-progress',
     storedValues: { readingProgress: READING_PROGRESS },
     runSteps: async (page, captureState) => {
-      await openTab(page, 'Atlas');
-      await page
-        .getByRole('button', { name: /^Quill stick/ })
-        .locator('img')
-        .waitFor({ state: 'attached' });
+      await openAtlas(page);
       await captureState('card');
       await pressButton(page, /^The Handbook/);
       await pressButton(page, 'Contents');
